@@ -1,0 +1,23 @@
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+export const EARTH_RADIUS_KM = 6371.0088;
+
+const radians = (degrees: number) => (degrees * Math.PI) / 180;
+
+/** Haversine distance. */
+export function distanceKm(from: Point, to: Point): number {
+  const half =
+    Math.sin(radians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(radians(from.lat)) *
+      Math.cos(radians(to.lat)) *
+      Math.sin(radians(to.lng - from.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(half)));
+}
+
+/** The distance as people see it: to one decimal place. */
+export const shownKm = (km: number) => Math.round(km * 10) / 10;
+
+export const formatDistance = (km: number) => `${shownKm(km).toFixed(1)} km`;

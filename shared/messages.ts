@@ -1,0 +1,8 @@
+/** Sentences that the app and the server both say. */
+export const MESSAGES = {
+  placeNotFound: "We couldn't find that place",
+  notTakingOrders: 'Not taking orders now',
+  paymentDeclined: 'Payment declined, try another card',
+  orderChanged: "Something has changed since you chose. You haven't been charged.",
+  signInAgain: 'Please sign in again',
+} as const;
