@@ -1,6 +1,9 @@
 /** Every stated limit on size, range and time. Text limits count characters. */
 export const LIMITS = {
   bodyBytes: 128 * 1024,
+  bodyDepth: 16,
+  cursor: 400,
+  pushReceipts: 200,
   name: 80,
   description: 500,
   note: 200,

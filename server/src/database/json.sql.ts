@@ -1,0 +1,23 @@
+// Builders of SQL that gives a reply's JSON in one statement. They take SQL, never a user's text.
+
+const toColumn = (key: string) => key.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+
+export const isoTime = (instant: string) =>
+  `to_char(${instant} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+/** An object of `keys`, each read from its snake_case column of `alias`, and of `computed` values. */
+export function jsonObject(
+  alias: string,
+  keys: readonly string[],
+  computed: Record<string, string> = {},
+): string {
+  const pairs = [
+    ...keys.map(key => [key, `${alias}.${toColumn(key)}`]),
+    ...Object.entries(computed),
+  ];
+  return `json_build_object(${pairs.map(([key, value]) => `'${key}', ${value}`).join(', ')})`;
+}
+
+/** An array with `element` for each row of `source`, which starts at FROM. */
+export const jsonList = (element: string, source: string) =>
+  `array_to_json(ARRAY(SELECT ${element} ${source}))`;

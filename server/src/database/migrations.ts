@@ -1,0 +1,16 @@
+import { Accounts1800000001000 } from '../migrations/1800000001000-accounts';
+import { Push1800000001100 } from '../migrations/1800000001100-push';
+import { Postcodes1800000002000 } from '../migrations/1800000002000-postcodes';
+import { Vendors1800000002100 } from '../migrations/1800000002100-vendors';
+import { Menus1800000002200 } from '../migrations/1800000002200-menus';
+import { Sessions1800000002300 } from '../migrations/1800000002300-sessions';
+
+// prettier-ignore
+export const MIGRATIONS = [
+  Accounts1800000001000,
+  Push1800000001100,
+  Postcodes1800000002000,
+  Vendors1800000002100,
+  Menus1800000002200,
+  Sessions1800000002300,
+];

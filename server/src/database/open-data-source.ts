@@ -1,0 +1,30 @@
+import { DataSource, type DataSourceOptions } from 'typeorm';
+import { SetupError } from '../settings/setup-error';
+import { ENTITIES } from './entities';
+import { MIGRATIONS } from './migrations';
+import { SnakeCaseNames } from './snake-case-names';
+import { withSetupLock } from './setup-lock';
+
+/** Connects, and brings the schema up to date. */
+export async function openDataSource(connection?: DataSourceOptions): Promise<DataSource> {
+  if (connection?.type !== 'postgres') throw new TypeError('Expected PostgreSQL options');
+  const dataSource = new DataSource({
+    ...connection,
+    applicationName: 'trundle',
+    entities: ENTITIES,
+    migrations: MIGRATIONS,
+    namingStrategy: new SnakeCaseNames(),
+    installExtensions: false,
+    uuidExtension: 'pgcrypto',
+    connectTimeoutMS: 10_000,
+    // Compiling a query takes PostgreSQL longer than running any of ours.
+    extra: { keepAlive: true, options: '-c jit=off' },
+  });
+  await dataSource.initialize().catch((error: NodeJS.ErrnoException) => {
+    throw new SetupError(
+      `Could not open the database (${error.message || error.code}): check that PostgreSQL is running, and DATABASE_URL.`,
+    );
+  });
+  await withSetupLock(dataSource, () => dataSource.runMigrations({ transaction: 'each' }));
+  return dataSource;
+}

@@ -1,0 +1,28 @@
+import type { LoggerService } from '@nestjs/common';
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+
+/** Logs the route's pattern, never its address: ids and query strings can identify a person. */
+export function logRequests(fastify: FastifyInstance) {
+  fastify.addHook('onResponse', (request, reply, done) => {
+    request.log.info({
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+}
+
+const WIRING_REPORTS = ['InstanceLoader', 'RoutesResolver', 'RouterExplorer'];
+
+/** Sends Nest's logs to Fastify's logger. Nest passes the logger's name last. */
+export function nestLogger(log: FastifyBaseLogger): LoggerService {
+  const at =
+    (level: 'debug' | 'info' | 'warn' | 'error') =>
+    (message: unknown, ...rest: unknown[]) => {
+      const context = String(rest.at(-1));
+      log[WIRING_REPORTS.includes(context) ? 'debug' : level]({ context }, String(message));
+    };
+  return { debug: at('debug'), log: at('info'), warn: at('warn'), error: at('error') };
+}

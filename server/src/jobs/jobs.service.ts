@@ -1,0 +1,116 @@
+import {
+  Injectable,
+  Logger,
+  type OnApplicationBootstrap,
+  type OnModuleDestroy,
+  type OnApplicationShutdown,
+} from '@nestjs/common';
+import PgBoss from 'pg-boss';
+import { DataSource } from 'typeorm';
+import { describeError } from '../common/describe-error';
+import type { Tx } from '../database/database.service';
+import { withSetupLock } from '../database/setup-lock';
+import { Settings } from '../settings/settings';
+import type { Job, Queue } from './queue';
+import { Repeater } from './repeater';
+
+const POLL_MS = 1_000;
+
+// Waits double from a second, so the tries span about five days.
+// A job whose process died is handed out again when it expires.
+const RETRIES = { retryLimit: 20, retryDelay: 1, retryBackoff: true, expireInSeconds: 45 };
+
+/** Durable jobs and periodic work. Modules register theirs in `onModuleInit`. */
+@Injectable()
+export class Jobs implements OnApplicationBootstrap, OnModuleDestroy, OnApplicationShutdown {
+  private readonly logger = new Logger('Jobs');
+  private readonly boss: PgBoss;
+  private readonly workers = new Map<string, Repeater>();
+  private readonly repeaters: Repeater[] = [];
+
+  constructor(
+    settings: Settings,
+    private readonly dataSource: DataSource,
+  ) {
+    this.boss = new PgBoss({
+      connectionString: settings.databaseUrl,
+      application_name: 'trundle jobs',
+      max: 2,
+      schedule: false,
+      maintenanceIntervalSeconds: 5,
+    });
+    this.boss.on('error', error => this.logger.error(describeError(error)));
+  }
+
+  /** The jobs exist if, and only if, the transaction commits. */
+  async enqueue(tx: Tx, ...jobs: Job[]): Promise<void> {
+    if (jobs.length === 0) return;
+    const rows = jobs.map(({ name, data, runAt }) => {
+      const worker = this.workers.get(name);
+      // pg-boss would drop the job without a word.
+      if (!worker) throw new RangeError(`Nothing works the queue ${name}`);
+      if (!runAt) tx.afterCommit(() => void worker.run());
+      // A delay, not an instant, so that the database's clock need not agree with ours.
+      const startAfter = runAt && `${Math.max(0, +runAt - Date.now())} milliseconds`;
+      return { name, data, startAfter, ...RETRIES };
+    });
+    await this.boss.insert(rows, {
+      db: {
+        executeSql: async (text, values) => ({
+          rows: await tx.rows({ name: 'insert-jobs', text }, values),
+        }),
+      },
+    });
+  }
+
+  /** A job may run more than once, so `handle` must be safe to repeat. */
+  work<Data extends object>(
+    { name }: Queue<Data>,
+    handle: (data: Data, attempt: number) => Promise<unknown>,
+    batchSize = 50,
+  ) {
+    const worker = this.every(POLL_MS, async () => {
+      const batch = await this.boss.fetch<Data>(name, { batchSize, includeMetadata: true });
+      const done: string[] = [];
+      const failed: string[] = [];
+      await Promise.all(
+        batch.map(async ({ id, data, retryCount }) => {
+          try {
+            await handle(data, retryCount + 1);
+            done.push(id);
+          } catch (error) {
+            this.logger.warn(`${name} job ${id}, try ${retryCount + 1}: ${describeError(error)}`);
+            failed.push(id);
+          }
+        }),
+      );
+      if (done.length > 0) await this.boss.deleteJob(name, done);
+      if (failed.length > 0) await this.boss.fail(name, failed);
+      if (batch.length === batchSize) void worker.run();
+    });
+    this.workers.set(name, worker);
+  }
+
+  /** Runs on every server, from start-up until shut-down. */
+  every(intervalMs: number, task: () => Promise<unknown>): Repeater {
+    const repeater = new Repeater(intervalMs, task);
+    this.repeaters.push(repeater);
+    return repeater;
+  }
+
+  async onApplicationBootstrap() {
+    await withSetupLock(this.dataSource, async () => {
+      await this.boss.start();
+      for (const name of this.workers.keys()) await this.boss.createQueue(name);
+    });
+    for (const repeater of this.repeaters) repeater.start();
+  }
+
+  async onModuleDestroy() {
+    await Promise.all(this.repeaters.map(repeater => repeater.stop()));
+  }
+
+  async onApplicationShutdown() {
+    await this.boss.stop({ graceful: false });
+  }
+}

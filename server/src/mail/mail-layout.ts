@@ -1,0 +1,50 @@
+import Handlebars from 'handlebars';
+
+/** Every part is plain text, shown in this order under the subject. */
+export interface Mail {
+  to: string;
+  subject: string;
+  paragraphs: string[];
+  /** A code or a reference, shown large. */
+  highlight?: string;
+  rows?: { label: string; value?: string; notes?: string[] }[];
+  closing?: string[];
+}
+
+export function asText({ paragraphs, highlight, rows = [], closing = [] }: Mail): string {
+  const table = rows.flatMap(({ label, value, notes = [] }) => [
+    value ? `${label}: ${value}` : label,
+    ...notes.map(note => `  ${note}`),
+  ]);
+  return [...paragraphs, highlight, table.join('\n'), ...closing, 'Trundle']
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+export const asHtml = Handlebars.compile<Mail>(`<!doctype html>
+<html lang="en-GB">
+<head><meta name="viewport" content="width=device-width"><title>{{subject}}</title></head>
+<body style="margin:0;padding:16px;background:#FBF6EC;color:#1B2420;font:15px/22px Arial,sans-serif">
+<div style="max-width:520px;margin:auto;background:#fff;border-radius:20px;overflow:hidden">
+<div style="padding:16px 24px;background:#14553F;color:#F4B740;font:bold 24px Georgia,serif">Trundle</div>
+<div style="padding:8px 24px 16px">
+<h1 style="font:bold 20px/26px Georgia,serif">{{subject}}</h1>
+{{#each paragraphs}}<p style="white-space:pre-line">{{this}}</p>{{/each}}
+{{#if highlight}}
+<p style="padding:16px;border-radius:14px;background:#F2EADB;color:#14553F;font:bold 32px Arial,sans-serif;letter-spacing:4px;text-align:center">{{highlight}}</p>
+{{/if}}
+{{#if rows}}
+<table role="presentation" width="100%" style="border-collapse:collapse">
+{{#each rows}}
+<tr valign="top" style="border-top:1px solid #F2EADB">
+<td style="padding:8px 0"><b>{{label}}</b>{{#each notes}}<br>{{this}}{{/each}}</td>
+<td align="right" style="padding:8px 0 8px 16px">{{value}}</td>
+</tr>
+{{/each}}
+</table>
+{{/if}}
+{{#each closing}}<p style="white-space:pre-line">{{this}}</p>{{/each}}
+</div>
+</div>
+</body>
+</html>`);
