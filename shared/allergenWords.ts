@@ -2,6 +2,7 @@ import {
   ALLERGENS,
   ALLERGEN_LABELS,
   ALLERGEN_LEVELS,
+  codesOf,
   kindsOf,
   listsAny,
   type Allergen,
@@ -20,20 +21,26 @@ export const NONE_OF_THE_14 = 'None of the 14 allergens';
 
 export const kindLabel = (kind: AllergenKind) => (kind === 'brazil' ? 'Brazil nut' : kind);
 
+/** The cereals or nuts that `codes` names, as `almond, cashew`; blank when it names none. */
+export function describeKinds(codes: readonly AllergenCode[], allergen: Allergen): string {
+  const named: string[] = kindsOf(allergen)
+    .filter(kind => codes.includes(kind))
+    .map(kindLabel);
+  // Without this, almond plus an unnamed nut would read as almond alone.
+  if (named.length > 0 && codes.includes(allergen)) named.push('others not named');
+  return named.join(', ');
+}
+
 /** One label for each of the 14 that `codes` touches: `Milk`, `Tree nuts (almond, cashew)`. */
 export function allergenTags(
   codes: readonly AllergenCode[],
 ): { allergen: Allergen; label: string }[] {
-  return ALLERGENS.flatMap(allergen => {
-    const unnamed = codes.includes(allergen);
-    const named: string[] = kindsOf(allergen)
-      .filter(kind => codes.includes(kind))
-      .map(kindLabel);
-    if (named.length === 0) return unnamed ? [{ allergen, label: ALLERGEN_LABELS[allergen] }] : [];
-    // Without this, almond plus an unnamed nut would read as almond alone.
-    if (unnamed) named.push('others not named');
-    return [{ allergen, label: `${ALLERGEN_LABELS[allergen]} (${named.join(', ')})` }];
-  });
+  return ALLERGENS.filter(allergen => codesOf(allergen).some(code => codes.includes(code))).map(
+    allergen => {
+      const kinds = describeKinds(codes, allergen);
+      return { allergen, label: ALLERGEN_LABELS[allergen] + (kinds && ` (${kinds})`) };
+    },
+  );
 }
 
 export const listAllergens = (codes: readonly AllergenCode[]) =>

@@ -18,7 +18,7 @@ export const FIELDS = {
   note: text({ max: LIMITS.note, multiline: true }),
   reason: text({ max: LIMITS.reason, missing: 'Give the customer a reason' }),
   search: text({ max: LIMITS.query }),
-  place: text({ max: LIMITS.query, missing: 'Enter a postcode or town' }),
+  place: text({ max: LIMITS.pastedAddress, missing: 'Enter a postcode or town' }),
   addressLine: text({ max: LIMITS.addressLine, missing: 'Enter the first line of the address' }),
   town: text({ max: LIMITS.name, missing: 'Enter a town' }),
   postcode,

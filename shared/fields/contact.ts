@@ -26,6 +26,9 @@ export const formatPhone = (e164: string) =>
 
 /** Gives `SW1A 1AA`, mending the usual slips of O for 0 and I for 1. */
 export const postcode = typed('Enter a full postcode, like M1 1AE', input => {
-  const compact = input.replace(/[\s.,-]/g, '');
-  return /\d/.test(compact) ? (toNormalised(compact) ?? toNormalised(fix(compact))) : null;
+  // P01 fits the pattern as it stands, but no district has a leading zero: it is PO1.
+  const compact = input.replace(/[\s.,\u2010-\u2015-]/g, '').replace(/^([cpsy])0(?=\d\d)/i, '$1O');
+  // No postcode ends in I or O, so a digit in the last two places means that it is unfinished.
+  if (!/\d.*[a-z]{2}$/i.test(compact)) return null;
+  return toNormalised(compact) ?? toNormalised(fix(compact));
 });
