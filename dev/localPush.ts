@@ -1,4 +1,4 @@
-import { callAsDevice } from '../services/push/callAsDevice';
+import { callApi } from '../services/http';
 import { createPushService, type PushOptions } from '../services/push/createPushService';
 import type { Feed } from '../services/push/stream';
 
@@ -6,8 +6,8 @@ export const LOCAL_PUSH_MS = 2_000;
 
 const poll: Feed = (device, receive) => {
   const timer = setInterval(async () => {
-    const reply = await callAsDevice(device, 'GET /v1/push/messages', {}).catch(() => null);
-    reply?.messages.forEach(message => receive(message));
+    const { data } = await callApi(device, 'GET /v1/push/messages');
+    data?.messages.forEach(message => receive(message));
   }, LOCAL_PUSH_MS);
   return () => clearInterval(timer);
 };

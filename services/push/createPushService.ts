@@ -1,7 +1,7 @@
-import { AppState } from 'react-native';
 import type { PushMessage } from '@trundle/shared/api/push';
+import { callApi } from '../http';
+import { onForeground } from '../onForeground';
 import type { PushService, Unsubscribe } from '../types';
-import { callAsDevice } from './callAsDevice';
 import { createInbox, type Inbox } from './inbox';
 import type { Notifier } from './notifier';
 import { type Feed, readStream } from './stream';
@@ -47,9 +47,7 @@ export function createPushService({
     if (inbox && stopFeed) listen(inbox);
   }
 
-  AppState.addEventListener('change', state => {
-    if (state === 'active') reconnect();
-  });
+  onForeground(reconnect);
 
   return {
     async register(deviceId) {
@@ -59,8 +57,8 @@ export function createPushService({
     },
     async catchUp(deviceId) {
       const { device, receive } = inbox ?? inboxFor(deviceId);
-      const { messages } = await callAsDevice(device, 'GET /v1/push/messages', {});
-      await Promise.all(messages.map(receive));
+      const { data } = await callApi(device, 'GET /v1/push/messages');
+      for (const message of data?.messages ?? []) await receive(message);
     },
     reconnect,
     onMessage(handler) {

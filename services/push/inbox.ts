@@ -1,11 +1,11 @@
 import { AppState } from 'react-native';
 import type { PushMessage } from '@trundle/shared/api/push';
-import { callAsDevice, type Device } from './callAsDevice';
+import { callApi, type Caller } from '../http';
 import type { Notifier } from './notifier';
 
 /** Gives each of one device's messages to the app and the person once, and tells the server which arrived. */
 export function createInbox(
-  device: Device,
+  device: Caller,
   notifier: Notifier,
   announce: (message: PushMessage) => void,
 ) {
@@ -37,8 +37,7 @@ export function createInbox(
       if (!(await attempt)) return;
 
       // A lost receipt brings the message back on the next connection, and is sent again then.
-      const body = { ids: [message.id] };
-      await callAsDevice(device, 'POST /v1/push/receipts', { body }).catch(() => {});
+      await callApi(device, 'POST /v1/push/receipts', { body: { ids: [message.id] } });
     },
 
     close() {

@@ -1,11 +1,11 @@
 import EventSource from 'react-native-sse';
 import { DEVICE_HEADER } from '@trundle/shared/api/common';
 import { PUSH_PING_MS, PUSH_STREAM_PATH, type PushMessage } from '@trundle/shared/api/push';
+import type { Caller } from '../http';
 import type { Unsubscribe } from '../types';
-import type { Device } from './callAsDevice';
 
 /** Hands over a device's untaken messages, any of them perhaps more than once, until it is stopped. */
-export type Feed = (device: Device, receive: (message: PushMessage) => void) => Unsubscribe;
+export type Feed = (device: Caller, receive: (message: PushMessage) => void) => Unsubscribe;
 
 const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 15_000;
