@@ -5,6 +5,7 @@ import { ApiError } from '../common/api-error';
 import { sendError } from '../common/error.filter';
 import type { Settings } from '../settings/settings';
 import { bodyFault } from './body-shape';
+import { closeGracefully } from './graceful-close';
 import { logRequests } from './logging';
 
 export function createAdapter({ tls, tlsProxies, logLevel }: Settings): FastifyAdapter {
@@ -39,5 +40,6 @@ export function createAdapter({ tls, tlsProxies, logLevel }: Settings): FastifyA
   });
 
   logRequests(fastify);
+  closeGracefully(fastify);
   return adapter;
 }

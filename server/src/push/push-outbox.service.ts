@@ -16,7 +16,7 @@ export const PUSH_CHANNEL = 'push';
 const FALLBACK_MS = 60_000;
 const DEFAULT_LIFE_MS = 24 * 3_600_000;
 
-// The lock makes a message to an account that is being deleted vanish, rather than fail the sender.
+// The locks order this against a sign-out or a deletion, so that no message outlives either.
 const SEND = {
   name: 'push-send',
   text: `
@@ -35,9 +35,12 @@ const SEND = {
         "fallbackAt", $2, "expiresAt"
       FROM given
     ), deliveries AS (
-      INSERT INTO push_deliveries (message_id, device_hash)
-      SELECT id, device_hash FROM given, LATERAL (
-        SELECT device_hash FROM auth_sessions WHERE user_id = given.user_id
+      INSERT INTO push_deliveries (message_id, device_hash, can_wait, gateway_at)
+      SELECT id, device_hash, kind = 'nearby',
+        (SELECT $2::timestamptz FROM push_tokens WHERE device_hash = devices.device_hash)
+      FROM given, LATERAL (
+        SELECT * FROM (
+          SELECT device_hash FROM auth_sessions WHERE user_id = given.user_id FOR KEY SHARE) signed_in
         UNION SELECT unnest("deviceHashes")) devices
       RETURNING device_hash
     )
