@@ -22,6 +22,7 @@ import { DiscoveryModule } from './discovery/discovery.module';
 import { TraderModule } from './trader/trader.module';
 import { MenuEditorModule } from './menu-editor/menu-editor.module';
 import { ScheduleModule } from './schedule/schedule.module';
+import { DeletionModule } from './deletion/deletion.module';
 import { Settings } from './settings/settings';
 
 @Module({
@@ -49,6 +50,7 @@ import { Settings } from './settings/settings';
     UsersModule,
     FavouritesModule,
     AlertsModule,
+    DeletionModule,
   ],
 })
 export class AppModule {

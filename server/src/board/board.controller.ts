@@ -1,0 +1,61 @@
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import type { Order } from '@trundle/shared/api/orders';
+import type { Reply } from '@trundle/shared/api/routes';
+import { Access } from '../access/access.decorator';
+import { PageQueryDto } from '../common/common.dto';
+import { IdParam } from '../common/id-param.decorator';
+import { OwnVendorId } from '../vendors/own-vendor.decorator';
+import { BoardService } from './board.service';
+import { DelayDto, StatusMoveDto } from './dto/board.dto';
+import { TicketsService } from './tickets.service';
+
+@Controller('v1/trader')
+@Access('signed-in')
+export class BoardController {
+  constructor(
+    private readonly boards: BoardService,
+    private readonly tickets: TicketsService,
+  ) {}
+
+  @Get('board')
+  board(@OwnVendorId() vendorId: string): Promise<Reply<'GET /v1/trader/board'>> {
+    return this.boards.board(vendorId);
+  }
+
+  @Get('sessions/:id/orders')
+  sessionOrders(
+    @OwnVendorId() vendorId: string,
+    @IdParam() id: string,
+    @Query() { cursor }: PageQueryDto,
+  ): Promise<Reply<'GET /v1/trader/sessions/:id/orders'>> {
+    return this.boards.sessionOrders(vendorId, id, cursor);
+  }
+
+  @Post('orders/:id/status')
+  move(
+    @OwnVendorId() vendorId: string,
+    @IdParam() id: string,
+    @Body() body: StatusMoveDto,
+  ): Promise<Order> {
+    return this.tickets.move(vendorId, id, body);
+  }
+
+  @Post('orders/:id/allergy-seen')
+  seeAllergy(@OwnVendorId() vendorId: string, @IdParam() id: string): Promise<Order> {
+    return this.tickets.seeAllergy(vendorId, id);
+  }
+
+  @Post('orders/:id/delay')
+  delay(
+    @OwnVendorId() vendorId: string,
+    @IdParam() id: string,
+    @Body() body: DelayDto,
+  ): Promise<Order> {
+    return this.tickets.delay(vendorId, id, body.readyAt);
+  }
+
+  @Post('orders/:id/dismiss')
+  dismiss(@OwnVendorId() vendorId: string, @IdParam() id: string): Promise<void> {
+    return this.tickets.dismiss(vendorId, id);
+  }
+}

@@ -1,0 +1,35 @@
+import { Injectable } from '@nestjs/common';
+import type { Board } from '@trundle/shared/api/board';
+import { notFound } from '../common/api-error';
+import { PAGE_FETCH } from '../common/cursor';
+import { Database } from '../database/database.service';
+import { orderPage, pageStart } from '../orders/order-pages';
+import { readOrders } from '../orders/order-store';
+import { selectOrders, WAS_PLACED } from '../orders/order.sql';
+import { TradingSessionEntity } from '../sessions/entities/trading-session.entity';
+
+const BOARD = {
+  name: 'board',
+  text: selectOrders('o.vendor_id = $1 AND o.on_board ORDER BY o.ready_at, o.placed_at, o.id'),
+};
+
+const OF_SESSION = {
+  name: 'session-orders',
+  text: selectOrders(`o.session_id = $1 AND ${WAS_PLACED} AND (o.slot_at, o.id) < ($2, $3)
+    ORDER BY o.slot_at DESC, o.id DESC LIMIT ${PAGE_FETCH}`),
+};
+
+@Injectable()
+export class BoardService {
+  constructor(private readonly db: Database) {}
+
+  async board(vendorId: string): Promise<Board> {
+    return { orders: await readOrders(this.db, BOARD, [vendorId]), now: new Date().toISOString() };
+  }
+
+  async sessionOrders(vendorId: string, id: string, cursor?: string) {
+    if (!(await this.db.manager.existsBy(TradingSessionEntity, { id, vendorId })))
+      throw notFound("We couldn't find that session");
+    return orderPage(await readOrders(this.db, OF_SESSION, [id, ...pageStart(cursor)]), 'slotAt');
+  }
+}

@@ -1,0 +1,42 @@
+import type { CancelCause, Order } from '@trundle/shared/api/orders';
+import { LIMITS } from '@trundle/shared/limits';
+import { formatDate, formatHours, formatTime } from '@trundle/shared/londonTime';
+import { formatPence } from '@trundle/shared/money';
+
+// A message may be read on another day than it was sent, so none says "today".
+
+const CAUSES: Record<CancelCause, (vendor: string) => string> = {
+  declined: () => "Your payment didn't go through.",
+  unpaid: () => "Your payment didn't arrive in time.",
+  changed: () => "Something in your order changed while you were paying, so we didn't place it.",
+  unanswered: vendor => `${vendor} didn't answer within ${LIMITS.minutesToAccept} minutes.`,
+  customer: () => 'You cancelled this order.',
+  vendor: vendor => `${vendor} had to cancel your order.`,
+  session_cancelled: vendor => `${vendor} is no longer trading at that time.`,
+  session_moved: vendor => `${vendor} changed their pitch or hours, and can't make your order.`,
+  vendor_closed: vendor => `${vendor} has closed down.`,
+  capture_failed: () => "We couldn't take your payment.",
+};
+
+export const whyItEnded = ({ cancelCause, vendor }: Order) =>
+  cancelCause ? CAUSES[cancelCause](vendor.name) : `${vendor.name} couldn't take your order.`;
+
+export const refundWords = ({ cancelCause, totalPence }: Order) =>
+  cancelCause === 'capture_failed' || cancelCause === 'declined'
+    ? 'Anything held on your card will be released.'
+    : `Your ${formatPence(totalPence)} is being returned.`;
+
+export const dueWords = ({ readyAt }: Order) => `${formatTime(readyAt)} on ${formatDate(readyAt)}`;
+
+export const pitchWords = ({ session }: Order) =>
+  [session.placeLabel, session.postcode].filter(Boolean).join(', ');
+
+export const movedTitle = ({ vendor }: Order) => `${vendor.name} has a new pitch or new hours`;
+
+export const movedWords = (order: Order) =>
+  `They'll be at ${pitchWords(order)}, ${formatHours(order.session)} on ${formatDate(order.session.startsAt)}.`;
+
+export const correctionTitle = ({ publicRef }: Order) =>
+  `Allergen correction for order ${publicRef}`;
+
+export const MAY_CANCEL = 'You can cancel in the app for a full refund.';
