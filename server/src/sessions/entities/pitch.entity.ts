@@ -1,0 +1,5 @@
+import { Entity } from 'typeorm';
+import { Placed } from './placed';
+
+@Entity('pitches')
+export class PitchEntity extends Placed {}

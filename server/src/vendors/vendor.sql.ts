@@ -1,0 +1,30 @@
+import type { Vendor, VendorSummary } from '@trundle/shared/api/vendors';
+import { isoTime, jsonObject } from '../database/json.sql';
+
+const SUMMARY_KEYS: (keyof VendorSummary)[] = [
+  'id',
+  'name',
+  'description',
+  'cuisines',
+  'deliveryEnabled',
+  'deliveryRadiusKm',
+  'deliveryFeePence',
+  'minOrderPence',
+  'prepMinutes',
+  'isIndependent',
+  'active',
+];
+
+const VENDOR_KEYS: (keyof Vendor)[] = [
+  ...SUMMARY_KEYS,
+  'phone',
+  'crossContact',
+  'autoAcceptAdvance',
+];
+
+const projection = (keys: string[]) => (vendor: string) =>
+  jsonObject(vendor, keys, { pausedUntil: isoTime(`${vendor}.paused_until`) });
+
+export const vendorJson = projection(VENDOR_KEYS);
+
+export const vendorSummaryJson = projection(SUMMARY_KEYS);
