@@ -8,6 +8,7 @@ import {
 import type { LineChange, SeenLine } from './api/checkout';
 import type { MenuItem } from './api/menu';
 import type { Order, OrderLine } from './api/orders';
+import { searchKey } from './discovery';
 import { isItemOnSale, isOptionOnSale, optionsOf, unmetGroups } from './menuRules';
 
 /** The one place where a choice becomes names, a price and allergens: for sheet, basket and order alike. */
@@ -90,12 +91,25 @@ export const correctedAllergens = (order: Correctable): AllergenInfo[] =>
     ]),
   );
 
+/** A line's options on today's item. One that was removed and added afresh is known by its name. */
+function optionsNow(line: OrderLine, item: MenuItem): string[] {
+  const options = optionsOf(item);
+  return line.optionIds.flatMap((id, index) => {
+    if (options.some(option => option.id === id)) return [id];
+    const name = searchKey(line.optionNames[index] ?? '');
+    return options.filter(option => searchKey(option.name) === name).map(option => option.id);
+  });
+}
+
 /** What the customer must be told now that `item` has been edited. Nothing is reported twice. */
 export function correctionsFor(order: Correctable, item: MenuItem) {
   return correctedAllergens(order).flatMap((known, lineIndex) => {
     const line = order.lines[lineIndex];
     if (line?.itemId !== item.id) return [];
-    const added = addedAllergens(known, buildLine(item, line.optionIds, line.qty).allergens);
+    const added = addedAllergens(
+      known,
+      buildLine(item, optionsNow(line, item), line.qty).allergens,
+    );
     return listsAny(added) ? [{ lineIndex, added }] : [];
   });
 }
