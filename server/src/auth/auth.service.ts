@@ -9,6 +9,8 @@ import { invalidField } from '../common/api-error';
 import { sha256 } from '../common/hashing';
 import { Database, type Tx } from '../database/database.service';
 import { Mailer } from '../mail/mailer.service';
+import { CustomerRecords } from '../orders/customer-records.service';
+import { PushInbox } from '../push/push-inbox.service';
 import { User } from '../users/entities/user.entity';
 import { readProfile } from '../users/read-profile';
 
@@ -20,6 +22,8 @@ export class AuthService {
     private readonly db: Database,
     private readonly codes: EmailedCodes,
     private readonly mailer: Mailer,
+    private readonly customers: CustomerRecords,
+    private readonly pushes: PushInbox,
   ) {}
 
   async sendCode(caller: Caller, email: string): Promise<void> {
@@ -35,7 +39,8 @@ export class AuthService {
     const token = randomBytes(32).toString('base64url');
 
     return this.db.transaction(async tx => {
-      await tx.manager.upsert(User, { authSubject, email }, ['authSubject']);
+      const insert = tx.manager.createQueryBuilder().insert().into(User);
+      await insert.values({ authSubject, email }).orIgnore().execute();
       const { id: userId } = await tx.manager.findOneByOrFail(User, { authSubject });
       const earlier = await tx.manager.findOneBy(AuthSession, { deviceHash });
       if (earlier && earlier.userId !== userId) await this.endSession(tx, deviceHash);
@@ -44,6 +49,7 @@ export class AuthService {
         { deviceHash, userId, tokenHash: sha256(token), createdAt: new Date() },
         ['deviceHash'],
       );
+      await this.customers.moveToAccount(tx, deviceHash, userId);
       return { token, profile: await readProfile(tx, userId) };
     });
   }
@@ -54,5 +60,7 @@ export class AuthService {
 
   private async endSession(tx: Tx, deviceHash: string) {
     await tx.manager.delete(AuthSession, { deviceHash });
+    await this.customers.dropGrants(tx, deviceHash);
+    await this.pushes.empty(tx, deviceHash);
   }
 }

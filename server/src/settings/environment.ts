@@ -42,7 +42,9 @@ export class Environment {
 
   /** An address that paths are added to. Plain http is allowed on loopback alone. */
   httpsUrl(name: string, of: string): string {
-    return this.url(name, `the https address of ${of}`, isPrivateHttp).replace(/\/+$/, '');
+    this.url(name, `the https address of ${of}`, isPrivateHttp);
+    const isBare = (url: URL) => url.href === url.origin + url.pathname;
+    return this.url(name, 'an address with no password or query', isBare).replace(/\/+$/, '');
   }
 
   file(name: string, holding: string): Buffer {

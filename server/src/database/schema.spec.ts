@@ -1,0 +1,39 @@
+import { DataSource } from 'typeorm';
+import { expect, onTestFinished, test } from 'vitest';
+import { createScratchDatabase } from '../../../test/support/database';
+import { openDataSource } from './open-data-source';
+
+const COLUMNS = `
+  SELECT attname AS name, format_type(atttypid, NULL) AS type, NOT attnotnull AS nullable
+  FROM pg_attribute WHERE attrelid = $1::regclass AND attnum > 0 AND NOT attisdropped`;
+
+const TABLES = "SELECT tablename FROM pg_tables WHERE schemaname = 'public'";
+
+async function migrated(): Promise<DataSource> {
+  const { url, drop } = await createScratchDatabase();
+  const dataSource = await openDataSource({ type: 'postgres', url });
+  onTestFinished(async () => void (await dataSource.destroy().then(drop)));
+  return dataSource;
+}
+
+test('each entity has exactly the columns of its table', async () => {
+  const dataSource = await migrated();
+  expect(dataSource.entityMetadatas.length).toBeGreaterThan(10);
+  for (const { tableName, columns } of dataSource.entityMetadatas) {
+    const declared = columns.map(column => ({
+      name: column.databaseName,
+      type: dataSource.driver.normalizeType(column) + (column.isArray ? '[]' : ''),
+      nullable: column.isNullable,
+    }));
+    const actual = await dataSource.query(COLUMNS, [tableName]);
+    expect.soft(new Set(declared), tableName).toEqual(new Set(actual));
+  }
+});
+
+test('every migration can be reverted, and applied again', async () => {
+  const dataSource = await migrated();
+  const { length } = dataSource.migrations;
+  for (let left = length; left > 0; left--) await dataSource.undoLastMigration();
+  expect(await dataSource.query(TABLES)).toEqual([{ tablename: 'migrations' }]);
+  expect(await dataSource.runMigrations()).toHaveLength(length);
+});
