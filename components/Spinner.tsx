@@ -1,0 +1,10 @@
+import { ActivityIndicator, View } from 'react-native';
+import { tones } from '../theme/colours';
+
+export default function Spinner() {
+  return (
+    <View className="grow items-center justify-center py-8">
+      <ActivityIndicator size="large" color={tones.bottle} aria-label="Loading" />
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import IconButton from './IconButton';
+import Text from './Text';
+
+interface Props {
+  title: string;
+  /** A tab's large title, with no way back. */
+  large: boolean;
+  actions?: ReactNode;
+}
+
+export default function TitleBar({ title, large, actions }: Props) {
+  const navigation = useNavigation();
+  return (
+    <View className="min-h-16 flex-row items-center gap-3 px-4 py-2">
+      {!large && <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />}
+      <Text
+        role="heading"
+        aria-level={1}
+        variant={large ? 'title' : 'heading'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
+        className="flex-1"
+      >
+        {title}
+      </Text>
+      {actions && <View className="flex-row items-center gap-2">{actions}</View>}
+    </View>
+  );
+}

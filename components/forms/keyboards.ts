@@ -1,0 +1,18 @@
+import type { TextInputProps } from 'react-native';
+
+/** The keyboard and autofill for each kind of field. */
+export const KEYBOARDS = {
+  name: { autoComplete: 'name', autoCapitalize: 'words', autoCorrect: false },
+  email: { autoComplete: 'email', inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+  phone: { autoComplete: 'tel', inputMode: 'tel' },
+  code: { autoComplete: 'one-time-code', inputMode: 'numeric' },
+  addressLine: { autoComplete: 'address-line1', autoCapitalize: 'words' },
+  town: {
+    autoComplete: 'postal-address-locality',
+    textContentType: 'addressCity',
+    autoCapitalize: 'words',
+  },
+  postcode: { autoComplete: 'postal-code', autoCapitalize: 'characters', autoCorrect: false },
+  decimal: { inputMode: 'decimal' },
+  whole: { inputMode: 'numeric' },
+} satisfies Record<string, TextInputProps>;
