@@ -1,0 +1,1 @@
+// Metro compiles the stylesheet for phones. Jest lays nothing out, so it needs none.
