@@ -1,0 +1,23 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useAppSelector } from '../hooks/useStore';
+import { selectSignedIn } from '../store/session';
+import Tabs from './Tabs';
+import type { StackParams } from './types';
+import { useArrivals } from './useArrivals';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+/** Inner screens cover the tabs, so one stack serves them all. */
+export default function RootStack() {
+  const signedIn = useAppSelector(selectSignedIn);
+  const still = useReducedMotion();
+  useArrivals();
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      {signedIn && <Stack.Group>{null}</Stack.Group>}
+    </Stack.Navigator>
+  );
+}

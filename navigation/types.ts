@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Discover: undefined;
+  Basket: undefined;
+  Orders: undefined;
+  Account: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Location: undefined;
+  Vendor: { vendorId: string; sessionId?: string };
+  AllergenChart: { vendorId: string };
+  MyAllergens: undefined;
+  Checkout: undefined;
+  Tracking: { orderId: string };
+  FindOrder: undefined;
+  /** `saveVendorId` is the heart that a guest tapped, to be saved once they are in. */
+  SignIn: { saveVendorId?: string } | undefined;
+  Privacy: undefined;
+  DeleteData: undefined;
+  Profile: undefined;
+  Favourites: undefined;
+  NearbyAlerts: undefined;
+  VendorHome: undefined;
+  Board: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // React Navigation reads this to type useNavigation.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,26 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Place } from '@trundle/shared/api/geocode';
+import { LIMITS } from '@trundle/shared/limits';
+
+export interface SearchLocation extends Place {
+  radiusKm: number;
+}
+
+const initialState: { current: SearchLocation | null } = { current: null };
+
+export const searchLocationSlice = createSlice({
+  name: 'searchLocation',
+  initialState,
+  reducers: {
+    placeChosen(state, { payload: { label, lat, lng } }: PayloadAction<Place>) {
+      state.current = { label, lat, lng, radiusKm: LIMITS.searchRadiusKm };
+    },
+    radiusChosen(state, { payload }: PayloadAction<number>) {
+      if (state.current) state.current.radiusKm = payload;
+    },
+  },
+  selectors: { selectSearchLocation: state => state.current },
+});
+
+export const { placeChosen, radiusChosen } = searchLocationSlice.actions;
+export const { selectSearchLocation } = searchLocationSlice.selectors;
