@@ -23,6 +23,7 @@ for (const platform of ['ios', 'android']) {
     `--bundle-output=${out}.js`,
     `--sourcemap-output=${out}.js.map`,
   );
-  run(hermesc, '-O', '-w', '-emit-binary', '-out', `${out}.hbc`, `${out}.js`);
+  // As both release builds do, this puts debugging information in a map beside the bytecode.
+  run(hermesc, '-O', '-output-source-map', '-w', '-emit-binary', '-out', `${out}.hbc`, `${out}.js`);
   console.log(`${out}.hbc: ${(statSync(`${out}.hbc`).size / 1e6).toFixed(2)} MB`);
 }
