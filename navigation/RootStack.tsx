@@ -1,6 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAppSelector } from '../hooks/useStore';
+import DeleteDataScreen from '../screens/account/DeleteDataScreen';
+import PrivacyScreen from '../screens/account/PrivacyScreen';
+import ProfileScreen from '../screens/account/ProfileScreen';
+import SignInScreen from '../screens/account/SignInScreen';
 import { selectSignedIn } from '../store/session';
 import Tabs from './Tabs';
 import type { StackParams } from './types';
@@ -17,7 +21,14 @@ export default function RootStack() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}>
       <Stack.Screen name="Tabs" component={Tabs} />
-      {signedIn && <Stack.Group>{null}</Stack.Group>}
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+      {signedIn && (
+        <Stack.Group>
+          <Stack.Screen name="Profile" component={ProfileScreen} />
+        </Stack.Group>
+      )}
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Place } from '@trundle/shared/api/geocode';
 import { LIMITS } from '@trundle/shared/limits';
+import { personLeft } from './session';
 
 export interface SearchLocation extends Place {
   radiusKm: number;
@@ -19,6 +20,10 @@ export const searchLocationSlice = createSlice({
       if (state.current) state.current.radiusKm = payload;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(personLeft, (state, { payload }) =>
+      payload === 'deleted' ? initialState : state,
+    ),
   selectors: { selectSearchLocation: state => state.current },
 });
 
