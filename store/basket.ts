@@ -1,0 +1,80 @@
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import type { OrderLine } from '@trundle/shared/api/orders';
+import type { TradingSession } from '@trundle/shared/api/vendors';
+import { lineKey } from '@trundle/shared/orderLines';
+import { quantityOf, withLine, withoutLine } from './basketLines';
+import { checkBasket, withChange, type Basket, type BasketChange, type Offer } from './basketRules';
+import { personLeft } from './session';
+
+const initialState: { current: Basket | null } = { current: null };
+
+type Addition = Pick<Basket, 'vendor' | 'session'> & { line: OrderLine };
+type Removal = { vendorId: string; line: OrderLine; index: number };
+
+export const basketSlice = createSlice({
+  name: 'basket',
+  initialState,
+  reducers: {
+    /** A line from another vendor starts a new basket. */
+    lineAdded(state, { payload: { vendor, session, line } }: PayloadAction<Addition>) {
+      const basket = state.current;
+      if (basket?.vendor.id !== vendor.id) {
+        state.current = { vendor, session, lines: [line], changes: [] };
+        return;
+      }
+      if (basket.lines.length === 0) Object.assign(basket, { vendor, session });
+      else if (basket.session.id !== session.id) basket.session = session;
+      basket.lines = withLine(basket.lines, line);
+    },
+    lineEdited(
+      { current: basket },
+      { payload: { key, line } }: PayloadAction<{ key: string; line: OrderLine }>,
+    ) {
+      const index = basket?.lines.findIndex(each => lineKey(each) === key) ?? -1;
+      if (basket && index >= 0)
+        basket.lines = withLine(withoutLine(basket.lines, key), line, index);
+    },
+    lineRemoved({ current: basket }, { payload: key }: PayloadAction<string>) {
+      if (basket) basket.lines = withoutLine(basket.lines, key);
+    },
+    removalUndone({ current: basket }, { payload }: PayloadAction<Removal>) {
+      if (basket?.vendor.id === payload.vendorId)
+        basket.lines = withLine(basket.lines, payload.line, payload.index);
+    },
+    sessionChosen({ current: basket }, { payload }: PayloadAction<TradingSession>) {
+      if (basket?.vendor.id === payload.vendorId) basket.session = payload;
+    },
+    offerReceived(state, { payload }: PayloadAction<Offer>) {
+      if (state.current?.vendor.id === payload.vendor.id && state.current.lines.length > 0)
+        state.current = checkBasket(current(state.current), payload);
+    },
+    changesFound({ current: basket }, { payload }: PayloadAction<BasketChange[]>) {
+      if (basket) basket.changes = payload.reduce(withChange, basket.changes);
+    },
+    changesAcknowledged({ current: basket }) {
+      if (basket) basket.changes = [];
+    },
+    basketReplaced: (_, { payload }: PayloadAction<Basket>) => ({ current: payload }),
+    basketCleared: () => initialState,
+  },
+  extraReducers: builder => builder.addCase(personLeft, () => initialState),
+  selectors: {
+    /** Its lines may be empty: all removed, or all gone from the menu. */
+    selectBasket: state => state.current,
+    selectBasketCount: state => quantityOf(state.current?.lines ?? []),
+  },
+});
+
+export const {
+  lineAdded,
+  lineEdited,
+  lineRemoved,
+  removalUndone,
+  sessionChosen,
+  offerReceived,
+  changesFound,
+  changesAcknowledged,
+  basketReplaced,
+  basketCleared,
+} = basketSlice.actions;
+export const { selectBasket, selectBasketCount } = basketSlice.selectors;

@@ -1,0 +1,73 @@
+import { sameAllergens } from '@trundle/shared/allergens';
+import type { LineChange, OrderChange } from '@trundle/shared/api/checkout';
+import type { IsoTime } from '@trundle/shared/api/common';
+import type { MenuItem } from '@trundle/shared/api/menu';
+import type { OrderLine } from '@trundle/shared/api/orders';
+import type { TradingSession, Vendor } from '@trundle/shared/api/vendors';
+import { londonDay } from '@trundle/shared/londonTime';
+import { lineKey, refreshLines } from '@trundle/shared/orderLines';
+import { pitchOf, samePitch } from '@trundle/shared/trading';
+
+/** A change to a line carries that line as it was, since it may have left the basket. */
+export type BasketChange =
+  | (LineChange & { line: OrderLine })
+  | Exclude<OrderChange, LineChange>
+  | { kind: 'day'; was: IsoTime; now: IsoTime };
+
+/** Everything as the customer saw it, apart from `changes`, which they have yet to acknowledge. */
+export interface Basket {
+  vendor: Vendor;
+  session: TradingSession;
+  lines: OrderLine[];
+  changes: BasketChange[];
+}
+
+/** What a vendor offers today. */
+export interface Offer {
+  vendor: Vendor;
+  sessions: TradingSession[];
+  items: MenuItem[];
+}
+
+const subjectOf = (change: BasketChange) => ('line' in change ? lineKey(change.line) : change.kind);
+
+function isBackAsSeen(change: BasketChange) {
+  if (change.kind === 'allergens') return sameAllergens(change.was, change.now);
+  if (change.kind === 'pitch') return samePitch(change.was, change.now);
+  if (change.kind === 'day') return londonDay(change.was) === londonDay(change.now);
+  return 'now' in change && change.was === change.now;
+}
+
+/** A thing that changes twice shows once: what the customer last accepted, beside what holds now. */
+export function withChange(waiting: BasketChange[], change: BasketChange): BasketChange[] {
+  const lineHasGone = !('was' in change);
+  const overtaken = waiting.filter(
+    each => subjectOf(each) === subjectOf(change) && (lineHasGone || each.kind === change.kind),
+  );
+  const [first] = overtaken;
+  const whole =
+    first && 'now' in first && 'now' in change
+      ? ({ ...change, was: first.was } as BasketChange)
+      : change;
+  const others = waiting.filter(each => !overtaken.includes(each));
+  return isBackAsSeen(whole) ? others : [...others, whole];
+}
+
+/** The basket as it can be bought today, with every difference added to its changes. */
+export function checkBasket(basket: Basket, { vendor, sessions, items }: Offer): Basket {
+  const seen = basket.session;
+  const session = sessions.find(each => each.id === seen.id) ?? { ...seen, acceptingOrders: false };
+  const { lines, changes } = refreshLines(items, basket.lines);
+
+  const found: BasketChange[] = [
+    ...basket.lines.flatMap((line, index) =>
+      changes.filter(change => change.lineIndex === index).map(change => ({ ...change, line })),
+    ),
+    { kind: 'pitch', was: pitchOf(seen), now: pitchOf(session) },
+    { kind: 'day', was: seen.startsAt, now: session.startsAt },
+  ];
+  if (basket.vendor.deliveryEnabled && vendor.deliveryEnabled)
+    found.push({ kind: 'fee', was: basket.vendor.deliveryFeePence, now: vendor.deliveryFeePence });
+
+  return { vendor, session, lines, changes: found.reduce(withChange, basket.changes) };
+}
