@@ -12,11 +12,19 @@ function toNumber(input: unknown): number {
 export const decimal =
   (min: number, max: number): FieldRule<number> =>
   input => {
-    const value = toNumber(input);
+    const exact = toNumber(input);
+    // PostgreSQL fails on squaring a vanishingly small coordinate, where JavaScript gives zero.
+    const value = Math.abs(exact) < 1e-12 ? 0 : exact;
     return value >= min && value <= max
       ? { value }
       : { error: `Enter a number from ${min} to ${max}` };
   };
+
+/** A speck away from zero is zero, since PostgreSQL refuses to square so small a number. */
+export const degrees =
+  (max: number): FieldRule<number> =>
+  input =>
+    decimal(-max, max)(typeof input === 'number' && Math.abs(input) < 1e-12 ? 0 : input);
 
 export const whole =
   (min: number, max: number): FieldRule<number> =>

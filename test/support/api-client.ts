@@ -6,7 +6,7 @@ import { resolveRoute, type Reply, type Route, type RouteInput } from '@trundle/
 import type { Inbox } from '../stand-ins/inbox';
 
 export class ApiRefusal extends Error {
-  declare code: ErrorBody['code'];
+  readonly code: ErrorBody['code'];
 
   constructor(
     readonly route: Route,
@@ -14,6 +14,7 @@ export class ApiRefusal extends Error {
     body: ErrorBody,
   ) {
     super(body.message);
+    this.code = body.code;
     Object.assign(this, body);
   }
 }
