@@ -47,3 +47,8 @@ textarea:focus {
 div[style*='z-index: -1'] > div[aria-hidden='true'] {
   visibility: hidden;
 }
+
+/* Letters are spaced as on a phone, not snapped to a desktop's pixels. */
+* {
+  text-rendering: geometricPrecision;
+}
