@@ -1,7 +1,7 @@
 import { clockTime, day, instant } from './fields/clock';
 import { emailedCode, orderReference } from './fields/codes';
 import { email, phone, postcode } from './fields/contact';
-import { decimal, money, whole } from './fields/numbers';
+import { decimal, degrees, money, whole } from './fields/numbers';
 import { optional } from './fields/rule';
 import { text } from './fields/text';
 import { LIMITS } from './limits';
@@ -29,8 +29,8 @@ export const FIELDS = {
   day,
   clockTime,
   instant,
-  lat: decimal(-90, 90),
-  lng: decimal(-180, 180),
+  lat: degrees(90),
+  lng: degrees(180),
   price: money(LIMITS.pricePence),
   quantity: whole(1, LIMITS.quantity),
   choices: whole(0, LIMITS.optionsPerGroup),

@@ -30,5 +30,7 @@ export const postcode = typed('Enter a full postcode, like M1 1AE', input => {
   const compact = input.replace(/[\s.,\u2010-\u2015-]/g, '').replace(/^([cpsy])0(?=\d\d)/i, '$1O');
   // No postcode ends in I or O, so a digit in the last two places means that it is unfinished.
   if (!/\d.*[a-z]{2}$/i.test(compact)) return null;
+  // A digit at the start is a slip only in the areas that begin with I or O.
+  if (/^(?!1[gmpv]|0[lx])\d/i.test(compact)) return null;
   return toNormalised(compact) ?? toNormalised(fix(compact));
 });

@@ -41,7 +41,7 @@ export function readPlace(typed: string): Reading {
   const district = readDistrict(text);
   if (district) return { kind: 'district', district };
 
-  const wordless = !/^\p{L}{3}/u.test(text) && text.replace(/\s/g, '').length <= 9;
+  const wordless = !/^\p{L}{3,}[\s,]/u.test(text) && text.replace(/\s/g, '').length <= 9;
   if (/^[a-z]{1,2}\d/i.test(text) || (wordless && /\d/.test(text))) return { kind: 'malformed' };
 
   const afterTown = readDistrict(DISTRICT_AT_END.exec(text)?.[0] ?? '');

@@ -1,25 +1,21 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { Injectable } from '@nestjs/common';
 import type { Geocoded } from '@trundle/shared/api/geocode';
-import { distanceKm, type Point } from '@trundle/shared/distance';
-import { parse } from 'csv-parse/sync';
+import { distanceKm } from '@trundle/shared/distance';
 import { Settings } from '../settings/settings';
-import { townKey } from './town-key';
-
-interface Town extends Point {
-  name: string;
-  county: string;
-  nation: string;
-}
+import { readTowns, townKey, type Town } from './town-table';
 
 /** Written after a town's name, though no council in the table is called so. */
-const OTHER_AREAS = `Bedfordshire, Berkshire, Cheshire, Greater Manchester, Merseyside, Middlesex,
-  Northamptonshire, Sussex, Tyne and Wear, West Midlands, Yorkshire, East Yorkshire,
-  South Yorkshire, West Yorkshire, North Wales, South Wales, centre, city, city centre, town centre`;
+const OTHER_AREAS = `England, Scotland, Wales, North Wales, South Wales, Northern Ireland,
+  Bedfordshire, Berkshire, Cheshire, Greater Manchester, Merseyside, Middlesex, Northamptonshire,
+  Sussex, Tyne and Wear, West Midlands, Yorkshire, East Yorkshire, South Yorkshire, West Yorkshire,
+  centre, city, city centre, town centre`
+  .split(',')
+  .map(townKey);
 
 const SUBURB_KM = 25;
+
+/** People still write Newport, Shropshire and Richmond, Surrey, from just over today's borders. */
+const OLD_BORDER_KM = 12;
 
 const inCounty = ({ name, county, nation, lat, lng }: Town) => ({
   label: `${name}, ${townKey(county) === townKey(name) ? nation : county}`,
@@ -29,20 +25,10 @@ const inCounty = ({ name, county, nation, lat, lng }: Town) => ({
 
 @Injectable()
 export class TownsService {
-  /** Largest first, as in the file. */
-  private readonly byName = new Map<string, Town[]>();
-  private readonly areas = new Set(OTHER_AREAS.split(',').map(townKey));
+  private readonly table: ReturnType<typeof readTowns>;
 
   constructor(settings: Settings) {
-    const csv = gunzipSync(readFileSync(join(settings.geodataDir, 'towns.csv.gz')));
-    const rows = parse<Record<keyof Town | 'otherNames', string>>(csv, { columns: true });
-    for (const { name, county, nation, lat, lng, otherNames } of rows) {
-      const town = { name, county, nation, lat: Number(lat), lng: Number(lng) };
-      for (const key of new Set([name, ...otherNames.split('|')].filter(Boolean).map(townKey)))
-        this.byName.set(key, [...this.named(key), town]);
-    }
-    for (const area of new Set(rows.flatMap(row => [row.county, row.nation])))
-      this.areas.add(townKey(area));
+    this.table = readTowns(settings.geodataDir);
   }
 
   find(text: string): Geocoded | undefined {
@@ -54,17 +40,18 @@ export class TownsService {
   }
 
   private named(key: string): Town[] {
-    return this.byName.get(key) ?? [];
+    return this.table.byName.get(key) ?? [];
   }
 
   /** Parts `Newport Isle of Wight` where its comma would be, and leaves `London Road` whole. */
   private separate(part: string): string[] {
     const words = part.split(' ').map(townKey).filter(Boolean);
-    const isKnown = (key: string) => this.byName.has(key) || this.areas.has(key);
     const whole = words.join('');
-    for (let cut = words.length - 1; cut > 0 && !isKnown(whole); cut--) {
-      const [town, area] = [words.slice(0, cut).join(''), words.slice(cut).join('')];
-      if (this.byName.has(town) && isKnown(area)) return [town, area];
+    for (let cut = words.length - 1; cut > 0 && !this.table.byName.has(whole); cut--) {
+      const [name, area] = [words.slice(0, cut).join(''), words.slice(cut).join('')];
+      const isArea = (town: Town) =>
+        this.table.byCounty.has(area) || OTHER_AREAS.includes(area) || this.isSuburb(town, area);
+      if (this.named(name).some(isArea)) return [name, area];
     }
     return whole ? [whole] : [];
   }
@@ -72,21 +59,28 @@ export class TownsService {
   /** The towns that an address names, led by the one that its later parts fit best. */
   private rank([first, ...later]: string[]): Town[] {
     if (first === undefined) return [];
-    const fit = (town: Town) => later.filter(key => this.liesIn(town, key)).length;
-    const towns = [...this.named(first)].sort((a, b) => fit(b) - fit(a));
+    const fit = (town: Town, areas: string[]) =>
+      areas.reduce((sum, area) => sum + this.fit(town, area), 0);
+    const towns = this.named(first);
     // In "Church Street, Leeds" the first part is a street, though a place elsewhere has that name.
-    const laterTowns = later.filter(key => this.byName.has(key));
-    const isElsewhere = (town: Town) =>
-      laterTowns.length > 0 && !laterTowns.some(key => this.liesIn(town, key));
-    return towns.every(isElsewhere) ? this.rank(later) : towns;
+    const city = later.find(key => this.table.byName.has(key));
+    if (towns.every(town => city && !this.fit(town, city))) return this.rank(later);
+    return towns
+      .map(town => ({ town, fit: fit(town, later.slice(0, 3)) }))
+      .sort((a, b) => b.fit - a.fit)
+      .map(ranked => ranked.town);
   }
 
-  private liesIn(town: Town, area: string): boolean {
+  /** 2 when the town is in that county, nation or city, and 1 when it is beside the county. */
+  private fit(town: Town, area: string): number {
+    const isIn = townKey(town.county).endsWith(area) || area.endsWith(townKey(town.nation));
+    if (isIn || this.isSuburb(town, area)) return 2;
+    const county = this.table.byCounty.get(area) ?? this.table.byCounty.get(`county${area}`);
+    return county?.some(neighbour => distanceKm(neighbour, town) <= OLD_BORDER_KM) ? 1 : 0;
+  }
+
+  private isSuburb(town: Town, area: string): boolean {
     const [city] = this.named(area);
-    return (
-      townKey(town.county).includes(area) ||
-      area.endsWith(townKey(town.nation)) ||
-      (city !== undefined && distanceKm(city, town) <= SUBURB_KM)
-    );
+    return city !== undefined && distanceKm(city, town) <= SUBURB_KM;
   }
 }
