@@ -27,6 +27,8 @@ interface Props extends Action {
   icon?: LucideIcon;
   disabled?: boolean;
   busy?: boolean;
+  /** Takes no taps, for a moment too short to show. */
+  inert?: boolean;
   /** Read out in place of the label, where that alone would not say which thing is meant. */
   spokenLabel?: string;
   className?: string;
@@ -40,6 +42,7 @@ export default function Button({
   icon,
   disabled,
   busy,
+  inert,
   spokenLabel,
   className,
 }: Props) {
@@ -47,7 +50,7 @@ export default function Button({
   return (
     <Tap
       onPress={() => onPress()}
-      disabled={disabled || busy}
+      disabled={disabled || busy || inert}
       aria-busy={busy}
       aria-label={spokenLabel ?? label}
       className={clsx(

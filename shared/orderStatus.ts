@@ -70,6 +70,9 @@ export function mayMove(order: Movable, to: OrderStatus, by: Actor): boolean {
   }
 }
 
+/** A ready time can move until the food leaves the kitchen. */
+export const mayDelay = (status: OrderStatus) => status === 'placed' || status === 'accepted';
+
 /** Where the money belongs in a status. */
 export function moneyGoal(status: OrderStatus): 'held' | 'paid' | 'returned' {
   if (status === 'rejected' || status === 'cancelled') return 'returned';
