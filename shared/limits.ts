@@ -2,6 +2,8 @@
 export const LIMITS = {
   bodyBytes: 128 * 1024,
   bodyDepth: 16,
+  bodyObjects: 2_000,
+  fieldsPerObject: 100,
   cursor: 400,
   pushReceipts: 200,
   name: 80,

@@ -25,13 +25,15 @@ export class TestServer {
   private database: Awaited<ReturnType<typeof createScratchDatabase>>;
   private standIns: Awaited<ReturnType<typeof startStandIns>>;
 
-  async start(env?: Variables) {
+  constructor(private readonly env?: Variables) {}
+
+  async start() {
     this.database = await createScratchDatabase();
     this.standIns = await startStandIns();
     this.databaseUrl = this.database.url;
     this.inbox = this.standIns.inbox;
     this.switch = this.standIns.switch;
-    this.url = (await this.another(env)).url;
+    this.url = (await this.another()).url;
     this.standIns.notify(this.url);
   }
 
@@ -48,6 +50,7 @@ export class TestServer {
       ...this.standIns.environment(this.databaseUrl, await freePort()),
       DATABASE_POOL_SIZE: '5',
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
+      ...this.env,
       ...env,
     });
     const app = await createApp(settings);
@@ -94,10 +97,10 @@ export class TestServer {
   setClock = (instant: string | number | Date) => this.advance(+new Date(instant) - Date.now());
 }
 
-/** Starts a server for the tests of this file. `env` is read when it starts. */
+/** Starts a server for the tests of this file. */
 export function useServer(env?: Variables): TestServer {
-  const server = new TestServer();
-  beforeAll(() => server.start(env));
+  const server = new TestServer(env);
+  beforeAll(() => server.start());
   afterAll(() => server.stop());
   return server;
 }

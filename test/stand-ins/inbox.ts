@@ -25,6 +25,7 @@ export async function startInbox() {
 
   /** After `stop`, this listens again on the same port. */
   async function start() {
+    if (server) return;
     server = new SMTPServer({
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,

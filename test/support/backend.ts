@@ -26,10 +26,6 @@ function reachableAddress(host: string): string {
   return addresses.find(each => each?.family === 'IPv4' && !each.internal)?.address ?? '127.0.0.1';
 }
 
-const inherited = Object.fromEntries(
-  Object.entries(process.env).filter(([name]) => /^(PG\w+|PATH|HOME|TZ)$/.test(name)),
-);
-
 /** The built server in a process of its own, with the inbox and the payment switch beside it. */
 export async function startBackend(options: BackendOptions = {}) {
   const { host = '127.0.0.1', corsOrigins = [] } = options;
@@ -54,7 +50,6 @@ export async function startBackend(options: BackendOptions = {}) {
     const startInstance = async (port?: number) => {
       port ??= await freePort();
       const instance = await spawnServer(file, `http://${address}:${port}`, {
-        ...inherited,
         ...standIns.environment(databaseUrl, port),
         CORS_ORIGINS: corsOrigins.join(),
         DATABASE_POOL_SIZE: '6',

@@ -18,9 +18,24 @@ export async function buildServer(entry?: string): Promise<string> {
   return file;
 }
 
+const inherited = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => /^(PG\w+|PATH|HOME|TZ)$/.test(name)),
+);
+
 /** Runs a build until it answers at `url`. If it exits instead, the error says what it printed. */
-export async function spawnServer(file: string, url: string, env: Record<string, string>) {
-  const child = spawn(process.execPath, [file], { env, stdio: ['ignore', 'inherit', 'pipe'] });
+export async function spawnServer(
+  file: string,
+  url: string,
+  env: Record<string, string>,
+  onLog?: (text: string) => void,
+) {
+  if (await isHealthy(url))
+    throw new Error(`Something is running at ${url}: stop it, or set PORT.`);
+  const child = spawn(process.execPath, [file], {
+    env: { ...inherited, ...env },
+    stdio: ['ignore', onLog ? 'pipe' : 'inherit', 'pipe'],
+  });
+  child.stdout?.on('data', chunk => onLog?.(String(chunk)));
   const abandon = () => child.kill('SIGKILL');
   process.once('exit', abandon);
   let isRunning = true;
@@ -32,12 +47,12 @@ export async function spawnServer(file: string, url: string, env: Record<string,
 
   let complaint = '';
   const collect = (chunk: Buffer) => (complaint += chunk);
-  child.stderr.on('data', collect);
+  child.stderr!.on('data', collect);
   while (!(await isHealthy(url))) {
     if (!isRunning) throw new Error(complaint.trim());
     await sleep(100);
   }
-  child.stderr.off('data', collect).pipe(process.stderr, { end: false });
+  child.stderr!.off('data', collect).pipe(process.stderr, { end: false });
 
   const signal = (name: NodeJS.Signals) => {
     child.kill(name);

@@ -14,6 +14,8 @@ export class ApiError extends Error {
 
 export const unauthorised = () => new ApiError('unauthorised', MESSAGES.signInAgain);
 
+export const tooLarge = () => new ApiError('too_large', 'That is too much to send at once');
+
 export const notFound = (message = "We couldn't find that") => new ApiError('not_found', message);
 
 export const invalidField = (path: string, message: string) =>

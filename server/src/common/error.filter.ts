@@ -2,7 +2,7 @@ import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '
 import { ERROR_STATUS, type ErrorBody } from '@trundle/shared/api/errors';
 import type { FastifyReply } from 'fastify';
 import { isDatabaseUnavailable } from '../database/database-errors';
-import { ApiError, notFound } from './api-error';
+import { ApiError, notFound, tooLarge } from './api-error';
 import { describeError } from './describe-error';
 
 /** The status that Nest or Fastify gave to an error of its own. */
@@ -15,7 +15,7 @@ function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   const status = frameworkStatus(error);
   if (status === 404) return notFound();
-  if (status === 413) return new ApiError('too_large', 'That is too much to send at once');
+  if (status === 413) return tooLarge();
   if (status < 500) return new ApiError('bad_request', "We couldn't read that request");
   return isDatabaseUnavailable(error)
     ? new ApiError('unavailable', "We can't do that just now. Please try again in a moment")

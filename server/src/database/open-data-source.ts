@@ -17,8 +17,14 @@ export async function openDataSource(connection?: DataSourceOptions): Promise<Da
     installExtensions: false,
     uuidExtension: 'pgcrypto',
     connectTimeoutMS: 10_000,
-    // Compiling a query takes PostgreSQL longer than running any of ours.
-    extra: { keepAlive: true, options: '-c jit=off' },
+    extra: {
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
+      // A server that freezes or is cut off must not keep a vendor's orders locked.
+      idle_in_transaction_session_timeout: 30_000,
+      // Compiling a query takes PostgreSQL longer than running any of ours.
+      options: '-c jit=off',
+    },
   });
   await dataSource.initialize().catch((error: NodeJS.ErrnoException) => {
     throw new SetupError(

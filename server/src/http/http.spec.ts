@@ -19,6 +19,8 @@ test.each([
   ['a prototype', '{"__proto__":{"email":"a@example.com"}}', 400, 'bad_request'],
   ['deep nesting', `{"email":${'['.repeat(50_000)}${']'.repeat(50_000)}}`, 400, 'bad_request'],
   ['too much', JSON.stringify({ email: 'x'.repeat(LIMITS.bodyBytes) }), 413, 'too_large'],
+  ['too many parts', { email: Array(LIMITS.bodyObjects).fill({}) }, 413, 'too_large'],
+  ['too many fields', { ...Array(LIMITS.fieldsPerObject + 1).fill(0) }, 413, 'too_large'],
   ['nothing', undefined, 422, 'invalid'],
 ])('a body of %s gets a plain refusal', async (_, body, status, code) => {
   expect(await server.client().request('POST', '/v1/auth/code', body)).toMatchObject({

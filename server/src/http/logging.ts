@@ -14,7 +14,8 @@ export function logRequests(fastify: FastifyInstance) {
   });
 }
 
-const WIRING_REPORTS = ['InstanceLoader', 'RoutesResolver', 'RouterExplorer'];
+// These narrate start-up, whose failure is reported in a plain sentence instead.
+const START_UP = /^(NestFactory|NestApplication|InstanceLoader|Route\w+|ExceptionHandler)$/;
 
 /** Sends Nest's logs to Fastify's logger. Nest passes the logger's name last. */
 export function nestLogger(log: FastifyBaseLogger): LoggerService {
@@ -22,7 +23,7 @@ export function nestLogger(log: FastifyBaseLogger): LoggerService {
     (level: 'debug' | 'info' | 'warn' | 'error') =>
     (message: unknown, ...rest: unknown[]) => {
       const context = String(rest.at(-1));
-      log[WIRING_REPORTS.includes(context) ? 'debug' : level]({ context }, String(message));
+      log[START_UP.test(context) ? 'debug' : level]({ context }, String(message));
     };
   return { debug: at('debug'), log: at('info'), warn: at('warn'), error: at('error') };
 }

@@ -1,4 +1,4 @@
-import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { createTransport } from 'nodemailer';
 import { ApiError } from '../common/api-error';
 import { Settings } from '../settings/settings';
@@ -6,15 +6,20 @@ import { asHtml, asText, type Mail } from './mail-layout';
 
 interface SmtpFailure {
   command?: string;
-  responseCode?: number;
+  response?: string;
 }
 
 const TIMEOUT_MS = 10_000;
 
 const CANNOT_SEND = "We can't send e-mail just now. Please try again in a moment";
 
+// Status 5.7 is about our right to relay, not about the address, so that mail is worth keeping.
+const isBounce = ({ command, response = '' }: SmtpFailure) =>
+  command === 'RCPT TO' && /^(501|55[0-36])(?!.5\.7\.)/.test(response);
+
 @Injectable()
 export class Mailer implements OnApplicationShutdown {
+  private readonly logger = new Logger('Mailer');
   private readonly transport;
 
   constructor({ smtp, mailFrom }: Settings) {
@@ -39,8 +44,10 @@ export class Mailer implements OnApplicationShutdown {
       .then(
         () => 'sent',
         (cause: SmtpFailure) => {
-          if (cause.command === 'RCPT TO' && Number(cause.responseCode) >= 500) return 'bounced';
-          throw Object.assign(new ApiError('unavailable', CANNOT_SEND), { cause });
+          if (!isBounce(cause))
+            throw Object.assign(new ApiError('unavailable', CANNOT_SEND), { cause });
+          this.logger.warn('The mail server refused an address');
+          return 'bounced';
         },
       );
   }

@@ -39,6 +39,7 @@ test.each([
   ['PUBLIC_URL', 'http://api.example.com'],
   ['PAYMENTS_URL', 'http://127.0.0.1.example.com'],
   ['PAYMENTS_PUBLIC_URL', 'http://pay.example.com'],
+  ['PAYMENTS_PUBLIC_URL', 'http://localhost:8080'],
   ['GORUSH_URL', 'http://push.example.com'],
   ['GORUSH_URL', 'https://user:password@push.example.com'],
   ['SMTP_URL', 'smtp://mail.example.com?ignoreTLS=true'],

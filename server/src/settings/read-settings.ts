@@ -20,6 +20,11 @@ export function readSettings(variables: Variables): Settings {
     geodataDir: env.given('GEODATA_DIR') ?? DATA_DIR,
     logLevel,
   };
+  env.check(
+    'PAYMENTS_PUBLIC_URL',
+    !(settings.publicUrl.startsWith('https:') && settings.payments.publicUrl.startsWith('http:')),
+    'the https address of the Hyperswitch server, since phones cannot reach loopback',
+  );
   if (env.problems.size > 0) throw new SetupError([...env.problems.values()].join('\n'));
   return { ...settings, databaseUrl: withDatabaseUser(settings.databaseUrl) };
 }
