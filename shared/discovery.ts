@@ -30,10 +30,22 @@ export const compareListings = (a: Ranked, b: Ranked) =>
   Number(b.isIndependent) - Number(a.isIndependent) ||
   Number(a.id > b.id) - Number(a.id < b.id);
 
+/** What Unicode's own decomposition leaves alone. */
+const PLAIN: Record<string, string> = {
+  '&': 'and',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  æ: 'ae',
+  œ: 'oe',
+  ß: 'ss',
+};
+
 /** A name as it is matched: case, accents, spaces and punctuation don't matter, and `&` is `and`. */
 export const searchKey = (name: string) =>
   name
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/&/g, 'and')
-    .replace(/[\u0300-\u036f\u02bc\u2010-\u2027\s!-/:-@[-`{-~]/g, '');
+    .replace(/[^a-z]/g, character => PLAIN[character] ?? character)
+    .replace(/[\u0300-\u036f\u02bc\u2000-\u206f\s!-/:-@[-`{-~]/g, '');

@@ -5,7 +5,7 @@ import { typed } from './rule';
 const EMAIL = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z0-9-]+\.)+[a-z0-9-]{2,}$/;
 
 export const email = typed('Enter an e-mail address, like name@example.com', input => {
-  const address = input.toLowerCase();
+  const address = input.toLowerCase().replace(/’/g, "'");
   return address.length <= LIMITS.email && EMAIL.test(address) ? address : null;
 });
 

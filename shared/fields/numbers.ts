@@ -1,5 +1,5 @@
 import { formatPence } from '../money';
-import type { FieldRule } from './rule';
+import { visible, type FieldRule } from './rule';
 
 function toNumber(input: unknown): number {
   if (typeof input === 'number') return input;
@@ -41,7 +41,9 @@ export const money =
   input => {
     let pence = input;
     if (typeof input === 'string') {
-      const amount = input.trim().replace(/^£\s*/, '');
+      const amount = visible(input)
+        .replace(/^£\s*(\d+\.\d\d)p$/i, '$1')
+        .replace(/^£\s*/, '');
       if (/^\d*\.\d{3,}$/.test(amount))
         return { error: 'Use at most two decimal places, like 5.10' };
       if (/^\d+\s*p$/i.test(amount)) pence = parseInt(amount, 10);

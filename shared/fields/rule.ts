@@ -12,7 +12,7 @@ export const typed =
   };
 
 /** Pasted text often carries full-width letters and invisible direction marks. */
-const visible = (text: string) =>
+export const visible = (text: string) =>
   text
     .normalize('NFKC')
     .replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '')

@@ -1,4 +1,4 @@
-import type { FieldRule } from './rule';
+import { visible, type FieldRule } from './rule';
 
 // Control characters other than tabs and line breaks, and halves of surrogate pairs.
 // eslint-disable-next-line no-control-regex
@@ -18,6 +18,6 @@ export const text =
     if (UNSTORABLE.test(input))
       return { error: "This has a hidden character that we can't save. Try retyping it" };
     const value = (multiline ? input.replace(/\r\n?/g, '\n') : input.replace(/\s+/g, ' ')).trim();
-    if (missing && value === '') return { error: missing };
+    if (missing && visible(value) === '') return { error: missing };
     return [...value].length > max ? { error: `Use ${max} characters or fewer` } : { value };
   };
