@@ -80,7 +80,7 @@ it.each([
   [codePoint('QA1 1BD', ''), 'line 3: "" is not a valid easting'],
   [codePoint('QA1 1BD', 999999), 'line 3: QA1 1BD is placed outside Great Britain'],
   ['"QA1 1BD",10,651410,313', 'line 3: expected 10 columns but found 4'],
-  ['"QA1 1B', 'line 3: Quote Not Closed'],
+  ['"QA1 1B', 'line 3: Quoted field unterminated'],
 ])('names the line of %s', (row, message) =>
   expect(refreshed(write('bad.csv', codePoint('QA1 1BB'), '', row))).rejects.toThrow(
     `bad.csv, ${message}`,

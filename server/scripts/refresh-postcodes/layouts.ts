@@ -70,9 +70,7 @@ export function layoutOf(firstRow: string[]): Layout {
   const header = firstRow.map(cell => cell.trim().toLowerCase());
   if (header.includes('pcds')) return onsLayout(header);
   if (isValid(header[0] ?? '') || isHeading(CODE_POINT, header)) return CODE_POINT;
-  throw new Error(
-    'expected a comma-separated Code-Point Open row or ONS Postcode Directory heading',
-  );
+  throw new Error('expected a Code-Point Open row or ONS Postcode Directory heading');
 }
 
 export const isHeading = ({ postcodeColumn }: Layout, cells: string[]) =>

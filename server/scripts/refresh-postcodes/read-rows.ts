@@ -1,22 +1,28 @@
-import { pipeline } from 'node:stream/promises';
-import { parse } from 'csv-parse';
+import Papa from 'papaparse';
 import type { CsvFile } from './download';
 import { isHeading, layoutOf, readRow, type Layout, type PostcodeRow } from './layouts';
 
 /** Hands each of a file's rows to `take`. A fault is thrown with the file's name and the line. */
 export async function readRows({ name, stream }: CsvFile, take: (row: PostcodeRow) => void) {
   let layout: Layout | undefined;
-  const parser = parse({
-    bom: true,
-    relax_column_count: true,
-    skip_records_with_empty_values: true,
-    on_record: cells => {
-      layout ??= layoutOf(cells);
-      if (!isHeading(layout, cells)) take(readRow(layout, cells));
-      return null;
-    },
-  });
-  await pipeline(stream, parser.resume()).catch((cause: Error) => {
-    throw new Error(`${name}, line ${parser.info.lines}: ${cause.message}`, { cause });
-  });
+  let line = 0;
+
+  function step({ data: cells, errors: [fault] }: Papa.ParseStepResult<string[]>) {
+    line++;
+    if (cells.every(cell => cell.trim() === '')) return;
+    if (fault?.type === 'Quotes') throw new Error(fault.message);
+    layout ??= layoutOf(cells);
+    if (!isHeading(layout, cells)) take(readRow(layout, cells));
+  }
+
+  await new Promise((complete, reject) =>
+    Papa.parse(stream.setEncoding('utf8'), {
+      newline: '\n',
+      beforeFirstChunk: text => text.replace(Papa.BYTE_ORDER_MARK, ''),
+      step,
+      complete,
+      error: (cause: Error) =>
+        reject(new Error(`${name}, line ${line}: ${cause.message}`, { cause })),
+    }),
+  );
 }

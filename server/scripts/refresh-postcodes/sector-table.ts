@@ -1,5 +1,5 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { parse } from 'csv-parse/sync';
+import Papa from 'papaparse';
 import type { PostcodeRow } from './layouts';
 
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
@@ -13,7 +13,8 @@ export class SectorTable {
 
   static fromFile(file: Buffer): SectorTable {
     const table = new SectorTable();
-    for (const [outcode, sector, ...lists] of parse(gunzipSync(file), { from: 2 })) {
+    const { data } = Papa.parse<string[]>(gunzipSync(file).toString(), { delimiter: ',' });
+    for (const [outcode, sector, ...lists] of data.slice(1)) {
       const [units = [], lats = [], lngs = []] = lists.map(list => list.slice(1, -1).split(','));
       for (const [index, unit] of units.entries()) {
         const point = { lat: Number(lats[index]), lng: Number(lngs[index]) };

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { searchKey } from '@trundle/shared/discovery';
 import type { Point } from '@trundle/shared/distance';
-import { parse } from 'csv-parse/sync';
+import Papa from 'papaparse';
 
 export interface Town extends Point {
   name: string;
@@ -30,7 +30,10 @@ export function readTowns(folder: string) {
     index.get(key)?.push(town) ?? index.set(key, [town]);
 
   const csv = gunzipSync(readFileSync(join(folder, 'towns.csv.gz')));
-  const rows = parse<Record<keyof Town | 'otherNames', string>>(csv, { columns: true });
+  const { data: rows } = Papa.parse<Record<keyof Town | 'otherNames', string>>(csv.toString(), {
+    header: true,
+    skipEmptyLines: true,
+  });
   for (const { name, county, nation, lat, lng, otherNames } of rows) {
     const town = { name, county, nation, lat: Number(lat), lng: Number(lng) };
     const names = [name, ...otherNames.split('|')].filter(Boolean);
