@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,7 +16,12 @@ interface Props {
 export default function TitleBar({ title, large, actions }: Props) {
   const navigation = useNavigation();
   return (
-    <View className="min-h-16 flex-row items-center gap-3 px-4 py-2">
+    <View
+      className={clsx(
+        'min-h-16 flex-row content-center items-center gap-x-3 px-4 py-2',
+        large && 'flex-wrap',
+      )}
+    >
       {!large && <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />}
       <Text
         role="heading"
@@ -23,11 +29,15 @@ export default function TitleBar({ title, large, actions }: Props) {
         variant={large ? 'title' : 'heading'}
         numberOfLines={2}
         maxFontSizeMultiplier={1.5}
-        className="flex-1"
+        className={large ? undefined : 'flex-1'}
       >
         {title}
       </Text>
-      {actions && <View className="flex-row items-center gap-2">{actions}</View>}
+      {actions && (
+        <View className={clsx('flex-row items-center justify-end gap-2', large && 'grow basis-32')}>
+          {actions}
+        </View>
+      )}
     </View>
   );
 }

@@ -5,6 +5,11 @@ import DeleteDataScreen from '../screens/account/DeleteDataScreen';
 import PrivacyScreen from '../screens/account/PrivacyScreen';
 import ProfileScreen from '../screens/account/ProfileScreen';
 import SignInScreen from '../screens/account/SignInScreen';
+import FavouritesScreen from '../screens/favourites/FavouritesScreen';
+import NearbyAlertsScreen from '../screens/favourites/NearbyAlertsScreen';
+import LocationScreen from '../screens/location/LocationScreen';
+import WelcomeScreen from '../screens/location/WelcomeScreen';
+import { selectSearchLocation } from '../store/searchLocation';
 import { selectSignedIn } from '../store/session';
 import Tabs from './Tabs';
 import type { StackParams } from './types';
@@ -15,18 +20,29 @@ const Stack = createNativeStackNavigator<StackParams>();
 /** Inner screens cover the tabs, so one stack serves them all. */
 export default function RootStack() {
   const signedIn = useAppSelector(selectSignedIn);
+  const located = useAppSelector(state => !!selectSearchLocation(state));
   const still = useReducedMotion();
   useArrivals();
+
+  if (!located)
+    return (
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      </Stack.Navigator>
+    );
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}>
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Location" component={LocationScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
       {signedIn && (
         <Stack.Group>
           <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="Favourites" component={FavouritesScreen} />
+          <Stack.Screen name="NearbyAlerts" component={NearbyAlertsScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -10,6 +10,7 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Welcome: undefined;
   Location: undefined;
   Vendor: { vendorId: string; sessionId?: string };
   AllergenChart: { vendorId: string };

@@ -1,9 +1,14 @@
 import { combineSlices, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import { api, type Extra } from './api';
 import { basketSlice } from './basket';
+import { checkoutDraftSlice } from './checkoutDraft';
 import { connectionSlice } from './connection';
 import { favouritesSlice, wishesSlice } from './favourites';
+import { keptOrdersSlice } from './keptOrders';
 import { myAllergensSlice } from './myAllergens';
+import { paymentSlice } from './payment';
+import { lastResultsSlice } from './lastResults';
+import { namesakesSlice } from './namesakes';
 import { searchLocationSlice } from './searchLocation';
 import { sessionSlice } from './session';
 
@@ -11,9 +16,13 @@ export const rootReducer = combineSlices(
   api,
   basketSlice,
   myAllergensSlice,
+  checkoutDraftSlice,
+  paymentSlice,
+  keptOrdersSlice,
   connectionSlice,
   favouritesSlice,
   wishesSlice,
+  namesakesSlice,
   searchLocationSlice,
   sessionSlice,
 );
@@ -22,10 +31,15 @@ export type RootState = ReturnType<typeof rootReducer>;
 
 export type Thunk<T = void> = ThunkAction<T, RootState, Extra, UnknownAction>;
 
+export const KEPT_PREFIX = 'trundle.v1.';
+
 /** Kept across restarts. A change to one's shape needs a migration in `createStore`. */
 export const KEPT_SLICES: (keyof RootState)[] = [
   'searchLocation',
+  'lastResults',
   'basket',
   'myAllergens',
+  'checkoutDraft',
+  'keptOrders',
   'favourites',
 ];

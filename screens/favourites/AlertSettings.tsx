@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import House from 'lucide-react-native/icons/house';
+import { useState } from 'react';
+import { View } from 'react-native';
+import type { Profile } from '@trundle/shared/api/account';
+import { LIMITS } from '@trundle/shared/limits';
+import Row from '../../components/Row';
+import RowGroup from '../../components/RowGroup';
+import Stepper from '../../components/Stepper';
+import SwitchRow from '../../components/SwitchRow';
+import Text from '../../components/Text';
+import { useAlertSettings } from '../../hooks/useAlertSettings';
+import { usePushPermission } from '../../hooks/usePushPermission';
+import AlertAddressForm from './AlertAddressForm';
+import AlertsBlockedBanner from './AlertsBlockedBanner';
+import FollowedRow from './FollowedRow';
+
+export default function AlertSettings({ profile }: { profile: Profile }) {
+  const navigation = useNavigation();
+  const { nearbyAlerts, alertRadiusKm, change } = useAlertSettings(profile);
+  const { permission, allow } = usePushPermission();
+  const [askingAddress, setAskingAddress] = useState(false);
+  const address = profile.defaultAddress;
+  if (askingAddress && address) setAskingAddress(false);
+
+  async function turn(on: boolean) {
+    if (on && permission === 'undetermined') await allow();
+    if (address) change({ nearbyAlerts: on });
+    else setAskingAddress(on);
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow
+          icon={BellRing}
+          title="Tell me when a favourite is near"
+          detail="One notification as they start trading"
+          value={nearbyAlerts}
+          onChange={turn}
+        />
+      </RowGroup>
+      {askingAddress && <AlertAddressForm />}
+      {nearbyAlerts && address && (
+        <>
+          <AlertsBlockedBanner />
+          <RowGroup>
+            <View className="flex-row flex-wrap items-center justify-between gap-2 py-3">
+              <Text variant="strong">How near?</Text>
+              <Stepper
+                label="alert radius"
+                unit="km"
+                value={alertRadiusKm}
+                min={LIMITS.minAlertRadiusKm}
+                max={LIMITS.maxAlertRadiusKm}
+                onChange={km => change({ alertRadiusKm: km })}
+              />
+            </View>
+            <Row
+              icon={House}
+              title="From your address"
+              detail={`${address.line1}, ${address.postcode}`}
+              onPress={() => navigation.navigate('Profile')}
+            />
+            <FollowedRow />
+          </RowGroup>
+        </>
+      )}
+    </>
+  );
+}

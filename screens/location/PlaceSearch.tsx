@@ -1,0 +1,75 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import type { Place } from '@trundle/shared/api/geocode';
+import { FIELDS } from '@trundle/shared/fields';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import FormField from '../../components/forms/FormField';
+import { usePosition } from '../../hooks/usePosition';
+import { useAppDispatch } from '../../hooks/useStore';
+import { useSubmit } from '../../hooks/useSubmit';
+import { useLazyGeocodeQuery } from '../../store/geocodeApi';
+import { namesakesOffered } from '../../store/namesakes';
+import { placeChosen } from '../../store/searchLocation';
+
+function adviceFor(missed: string | undefined, canLocate: boolean) {
+  if (!FIELDS.postcode(missed).value) return 'Check the spelling, or try a postcode.';
+  const instead = canLocate ? 'Try the town, or use your location.' : 'Try the town instead.';
+  return `That postcode may be new, or in Northern Ireland. ${instead}`;
+}
+
+/** Saves where to search, from a postcode, a town or the phone's position. */
+export default function PlaceSearch({ onChosen }: { onChosen?(): void }) {
+  const dispatch = useAppDispatch();
+  const form = useForm({ defaultValues: { q: '' } });
+  const [geocode, { originalArgs }] = useLazyGeocodeQuery();
+
+  function choose(place: Place, namesakes: Place[] = []) {
+    dispatch(placeChosen(place));
+    dispatch(namesakesOffered(namesakes));
+    onChosen?.();
+  }
+
+  const position = usePosition(point => choose({ ...point, label: 'Your location' }));
+  const { submit, busy, failure } = useSubmit(form, async query => {
+    const found = await geocode({ query }).unwrap();
+    choose(found, found.others);
+  });
+  const advice = adviceFor(originalArgs?.query.q, !position.denied);
+
+  return (
+    <View className="gap-3">
+      <FormField
+        control={form.control}
+        name="q"
+        rule={FIELDS.place}
+        label="Postcode or town"
+        placeholder="M1 1AE or Bristol"
+        autoComplete="postal-code"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onSubmitEditing={submit}
+      />
+      {failure && (
+        <Banner
+          tone="chilli"
+          title={failure.message}
+          detail={failure.code === 'not_found' ? advice : undefined}
+        />
+      )}
+      <Button label="Find food" busy={busy} onPress={submit} />
+      {!position.denied && (
+        <Button
+          label="Use my location"
+          icon={LocateFixed}
+          look="secondary"
+          busy={position.locating}
+          onPress={position.locate}
+        />
+      )}
+      {!!position.problem && <Banner tone="amber" title={position.problem} />}
+    </View>
+  );
+}
