@@ -4,7 +4,7 @@ import type { IsoTime } from '@trundle/shared/api/common';
 import type { Order } from '@trundle/shared/api/orders';
 import { FIELDS } from '@trundle/shared/fields';
 import { LIMITS } from '@trundle/shared/limits';
-import { awaitsAllergyCheck, isLive } from '@trundle/shared/orderStatus';
+import { awaitsAllergyCheck, isLive, mayDelay } from '@trundle/shared/orderStatus';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { max } from 'date-fns/max';
 import { invalidField } from '../common/api-error';
@@ -58,7 +58,7 @@ export class TicketsService {
     return this.change(vendorId, id, async (tx, order) => {
       if (readyAt < order.slotAt) throw invalidField('readyAt', 'Pick a later time');
       if (readyAt <= order.readyAt) return order;
-      if (order.status !== 'placed' && order.status !== 'accepted') throw wrongStatus(order);
+      if (!mayDelay(order.status)) throw wrongStatus(order);
       if (differenceInMinutes(readyAt, max([order.readyAt, Date.now()])) > LIMITS.delayMinutes)
         throw invalidField('readyAt', `Add at most ${LIMITS.delayMinutes} minutes at a time`);
       const delayed = await saveOrder(tx, order, { readyAt });

@@ -12,8 +12,9 @@ import { ApiError, invalidField } from '../common/api-error';
 import { violates } from '../database/database-errors';
 import { Database, type Tx } from '../database/database.service';
 import { GeocodeService } from '../geocode/geocode.service';
-import { OrderEntity } from '../orders/entities/order.entity';
+import type { OrderEntity } from '../orders/entities/order.entity';
 import { nextPaymentCheck } from '../orders/order-queues';
+import { insertOrder } from '../orders/order-writes';
 import { exchangePortions, portionsNeeded } from '../orders/portions';
 import { paymentIdOf } from '../payments/payment-ids';
 import type { Payable } from '../payments/payments.service';
@@ -116,7 +117,7 @@ export class OrderIntake {
       createdAt: now,
       updatedAt: now,
     } satisfies Partial<OrderEntity>;
-    await tx.manager.insert(OrderEntity, order);
+    await insertOrder(tx, order);
     await exchangePortions(tx, {}, order.heldPortions);
     return order;
   }

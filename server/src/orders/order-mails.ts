@@ -5,11 +5,11 @@ import { formatPhone } from '@trundle/shared/fields/contact';
 import { LIMITS } from '@trundle/shared/limits';
 import { formatPence, linePence } from '@trundle/shared/money';
 import { correctedAllergens } from '@trundle/shared/orderLines';
+import * as words from '@trundle/shared/orderWords';
 import type { Mail } from '../mail/mail-layout';
 import { isDead } from './order-move';
 import type { MailEvent } from './order-queues';
 import { wasPlaced } from './order-record';
-import * as words from './order-words';
 
 // The declared allergy stays out of e-mail, and so does the note, which may speak of it.
 

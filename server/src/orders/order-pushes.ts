@@ -1,11 +1,10 @@
 import { describeAllergens } from '@trundle/shared/allergenWords';
 import type { AllergenCorrection, Order } from '@trundle/shared/api/orders';
-import { LIMITS } from '@trundle/shared/limits';
 import { formatPence } from '@trundle/shared/money';
 import { handoverStatus, type Actor } from '@trundle/shared/orderStatus';
+import * as words from '@trundle/shared/orderWords';
 import type { OutgoingPush } from '../push/push-outbox.service';
 import type { OrderRecord } from './order-record';
-import * as words from './order-words';
 
 // These show on lock screens. None holds the customer's details, or the vendor's reason, which
 // may speak of their allergy.
@@ -78,13 +77,6 @@ function newOrderContent(order: Order): Content {
   };
 }
 
-const VENDOR_CAUSES = new Map<Order['cancelCause'], string>([
-  ['customer', 'The customer cancelled it.'],
-  ['unanswered', `It wasn't accepted within ${LIMITS.minutesToAccept} minutes.`],
-  ['session_moved', 'It no longer fits your pitch or hours.'],
-  ['capture_failed', "The customer's payment couldn't be taken."],
-]);
-
 /** What the status that an order has just reached sends to each side. */
 export function statusPushes(order: OrderRecord, by: Actor): OutgoingPush[] {
   // A rejection or cancellation is always e-mailed, so only the handover falls back on that.
@@ -92,7 +84,7 @@ export function statusPushes(order: OrderRecord, by: Actor): OutgoingPush[] {
   const pushes = toCustomer(order, { ...statusContent(order), emailFallback });
   if (order.status === 'placed') pushes.push(toVendor(order, newOrderContent(order)));
   if (order.status === 'cancelled' && by !== 'vendor') {
-    const body = `${VENDOR_CAUSES.get(order.cancelCause)} Don't make it or hand it over.`;
+    const body = `${words.whyItEndedForVendor(order)} Don't make it or hand it over.`;
     pushes.push(toVendor(order, { title: `Order ${order.publicRef} cancelled`, body }));
   }
   return pushes;

@@ -2,8 +2,9 @@ import type { Order } from '@trundle/shared/api/orders';
 import { notFound } from '../common/api-error';
 import type { Sql, Tx } from '../database/database.service';
 import { vendorLockSql } from '../vendors/vendor-lock';
-import { OrderEntity } from './entities/order.entity';
+import type { OrderEntity } from './entities/order.entity';
 import type { OrderRecord } from './order-record';
+import { updateOrder } from './order-writes';
 import { IS_LIVE, ORDER_KEYS, selectRecords } from './order.sql';
 
 // Locks are always taken in this order: device, vendor, orders by id, slot, items by id.
@@ -56,6 +57,6 @@ export async function saveOrder(
   patch: OrderPatch,
 ): Promise<OrderRecord> {
   const changed = { ...patch, updatedAt: new Date().toISOString() };
-  await tx.manager.update(OrderEntity, order.id, changed);
+  await updateOrder(tx, { ...changed, id: order.id });
   return { ...order, ...changed };
 }

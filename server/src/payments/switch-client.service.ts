@@ -23,7 +23,11 @@ interface SwitchCall {
 @Injectable()
 export class SwitchClient implements OnApplicationShutdown {
   private readonly logger = new Logger('Payments');
-  private readonly dispatcher = new Agent();
+  private readonly dispatcher = new Agent({
+    connectTimeout: SWITCH_TIMEOUT_MS,
+    headersTimeout: SWITCH_TIMEOUT_MS,
+    bodyTimeout: SWITCH_TIMEOUT_MS,
+  });
 
   constructor(private readonly settings: Settings) {}
 
@@ -32,7 +36,6 @@ export class SwitchClient implements OnApplicationShutdown {
     try {
       const reply = await request(url + path, {
         dispatcher: this.dispatcher,
-        signal: AbortSignal.timeout(SWITCH_TIMEOUT_MS),
         method: body ? 'POST' : 'GET',
         headers: { 'api-key': secretKey, 'content-type': 'application/json' },
         body: JSON.stringify(body),

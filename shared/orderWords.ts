@@ -1,7 +1,7 @@
-import type { CancelCause, Order } from '@trundle/shared/api/orders';
-import { LIMITS } from '@trundle/shared/limits';
-import { formatDate, formatHours, formatTime } from '@trundle/shared/londonTime';
-import { formatPence } from '@trundle/shared/money';
+import type { CancelCause, Order } from './api/orders';
+import { LIMITS } from './limits';
+import { formatDate, formatHours, formatTime } from './londonTime';
+import { formatPence } from './money';
 
 // A message may be read on another day than it was sent, so none says "today".
 
@@ -20,6 +20,22 @@ const CAUSES: Record<CancelCause, (vendor: string) => string> = {
 
 export const whyItEnded = ({ cancelCause, vendor }: Order) =>
   cancelCause ? CAUSES[cancelCause](vendor.name) : `${vendor.name} couldn't take your order.`;
+
+const VENDOR_CAUSES: Record<CancelCause, string> = {
+  declined: "The customer's card was declined.",
+  unpaid: "The customer didn't pay.",
+  changed: 'It changed while the customer was paying.',
+  unanswered: `It wasn't accepted within ${LIMITS.minutesToAccept} minutes.`,
+  customer: 'The customer cancelled it.',
+  vendor: 'You cancelled it.',
+  session_cancelled: 'You cancelled its session.',
+  session_moved: 'It no longer fits your pitch or hours.',
+  vendor_closed: 'You closed down.',
+  capture_failed: "The customer's payment couldn't be taken.",
+};
+
+export const whyItEndedForVendor = ({ cancelCause }: Order) =>
+  cancelCause ? VENDOR_CAUSES[cancelCause] : 'You rejected it.';
 
 export const refundWords = ({ cancelCause, totalPence }: Order) =>
   cancelCause === 'capture_failed' || cancelCause === 'declined'
