@@ -5,10 +5,13 @@ import DeleteDataScreen from '../screens/account/DeleteDataScreen';
 import PrivacyScreen from '../screens/account/PrivacyScreen';
 import ProfileScreen from '../screens/account/ProfileScreen';
 import SignInScreen from '../screens/account/SignInScreen';
+import AllergenChartScreen from '../screens/allergens/AllergenChartScreen';
+import MyAllergensScreen from '../screens/allergens/MyAllergensScreen';
 import FavouritesScreen from '../screens/favourites/FavouritesScreen';
 import NearbyAlertsScreen from '../screens/favourites/NearbyAlertsScreen';
 import LocationScreen from '../screens/location/LocationScreen';
 import WelcomeScreen from '../screens/location/WelcomeScreen';
+import VendorScreen from '../screens/vendor/VendorScreen';
 import { selectSearchLocation } from '../store/searchLocation';
 import { selectSignedIn } from '../store/session';
 import Tabs from './Tabs';
@@ -35,6 +38,13 @@ export default function RootStack() {
     <Stack.Navigator screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Location" component={LocationScreen} />
+      <Stack.Screen
+        name="Vendor"
+        component={VendorScreen}
+        getId={({ params }) => params.vendorId}
+      />
+      <Stack.Screen name="AllergenChart" component={AllergenChartScreen} />
+      <Stack.Screen name="MyAllergens" component={MyAllergensScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="DeleteData" component={DeleteDataScreen} />

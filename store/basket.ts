@@ -11,6 +11,14 @@ const initialState: { current: Basket | null } = { current: null };
 type Addition = Pick<Basket, 'vendor' | 'session'> & { line: OrderLine };
 type Removal = { vendorId: string; line: OrderLine; index: number };
 
+/** The same session again is left as it was first seen, so that a moved pitch is still pointed out. */
+function moveTo(basket: Basket, session: TradingSession) {
+  if (session.vendorId === basket.vendor.id && session.id !== basket.session.id) {
+    basket.session = session;
+    basket.changes = basket.changes.filter(change => 'line' in change || change.kind === 'fee');
+  }
+}
+
 export const basketSlice = createSlice({
   name: 'basket',
   initialState,
@@ -23,7 +31,7 @@ export const basketSlice = createSlice({
         return;
       }
       if (basket.lines.length === 0) Object.assign(basket, { vendor, session });
-      else if (basket.session.id !== session.id) basket.session = session;
+      moveTo(basket, session);
       basket.lines = withLine(basket.lines, line);
     },
     lineEdited(
@@ -42,7 +50,7 @@ export const basketSlice = createSlice({
         basket.lines = withLine(basket.lines, payload.line, payload.index);
     },
     sessionChosen({ current: basket }, { payload }: PayloadAction<TradingSession>) {
-      if (basket?.vendor.id === payload.vendorId) basket.session = payload;
+      if (basket) moveTo(basket, payload);
     },
     offerReceived(state, { payload }: PayloadAction<Offer>) {
       if (state.current?.vendor.id === payload.vendor.id && state.current.lines.length > 0)
@@ -62,6 +70,8 @@ export const basketSlice = createSlice({
     /** Its lines may be empty: all removed, or all gone from the menu. */
     selectBasket: state => state.current,
     selectBasketCount: state => quantityOf(state.current?.lines ?? []),
+    selectDishCount: (state, itemId: string) =>
+      quantityOf(state.current?.lines.filter(line => line.itemId === itemId) ?? []),
   },
 });
 
@@ -77,4 +87,4 @@ export const {
   basketReplaced,
   basketCleared,
 } = basketSlice.actions;
-export const { selectBasket, selectBasketCount } = basketSlice.selectors;
+export const { selectBasket, selectBasketCount, selectDishCount } = basketSlice.selectors;

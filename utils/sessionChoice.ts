@@ -1,5 +1,5 @@
 import type { TradingSession, Vendor } from '@trundle/shared/api/vendors';
-import type { Instant } from '@trundle/shared/londonTime';
+import { formatDay, formatHours, type Instant } from '@trundle/shared/londonTime';
 import { readySlots } from '@trundle/shared/trading';
 
 export const takesOrders = (vendor: Vendor, session: TradingSession, now: Instant) =>
@@ -14,3 +14,7 @@ export function sessionToOrderFor(
   const open = sessions.filter(session => takesOrders(vendor, session, now));
   return open.find(preferred) ?? open[0];
 }
+
+/** `Tomorrow 12:00–14:00`. */
+export const dayAndHours = (session: TradingSession, now: Instant) =>
+  `${formatDay(session.startsAt, now)} ${formatHours(session)}`;

@@ -54,9 +54,14 @@ export default function AllergenChart({ menu, avoided, onPressRow, header }: Pro
           </Fact>
         </View>
       }
-      renderItem={({ item: { row, title } }) => {
+      renderItem={({ item: { row, title }, target }) => {
         if (row) return <ChartLine row={row} avoided={avoided} onPress={onPressRow} />;
-        if (!title) return <ChartColumns avoided={avoided} />;
+        if (!title)
+          return (
+            <View className={target === 'StickyHeader' ? 'px-4' : undefined}>
+              <ChartColumns avoided={avoided} />
+            </View>
+          );
         return (
           <Text role="heading" aria-level={2} variant="heading" className="pb-1 pt-5">
             {title}

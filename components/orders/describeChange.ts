@@ -1,8 +1,8 @@
-import type { OrderLine } from '@trundle/shared/api/orders';
 import { distanceKm, formatDistance, shownKm } from '@trundle/shared/distance';
 import { formatDate, formatTime } from '@trundle/shared/londonTime';
 import { formatPence } from '@trundle/shared/money';
 import type { BasketChange } from '../../store/basketRules';
+import { lineName } from '../../utils/lineName';
 
 interface Words {
   title: string;
@@ -21,9 +21,6 @@ const LINE_DETAILS = {
   allergens: 'The allergens have changed',
 };
 
-const nameOf = ({ itemName, optionNames }: OrderLine) =>
-  optionNames.length > 0 ? `${itemName} with ${optionNames.join(', ')}` : itemName;
-
 const both = <T>({ was, now }: { was: T; now: T }, format: (value: T) => string) => ({
   was: format(was),
   now: format(now),
@@ -31,7 +28,7 @@ const both = <T>({ was, now }: { was: T; now: T }, format: (value: T) => string)
 
 export function describeChange(change: BasketChange): Words {
   if ('line' in change) {
-    const words = { title: nameOf(change.line), detail: LINE_DETAILS[change.kind] };
+    const words = { title: lineName(change.line), detail: LINE_DETAILS[change.kind] };
     const each = change.line.qty > 1 ? ' each' : '';
     if (change.kind === 'price')
       return { ...words, ...both(change, pence => formatPence(pence) + each) };

@@ -1,0 +1,33 @@
+import AllergenChart from '../../components/allergens/AllergenChart';
+import Pending from '../../components/Pending';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import { useOffer } from '../../hooks/useOffer';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/types';
+import { selectMyAllergens } from '../../store/myAllergens';
+import KitchenStatement from '../common/KitchenStatement';
+import StaleMenuBanner from '../common/StaleMenuBanner';
+
+export default function AllergenChartScreen({ route }: ScreenProps<'AllergenChart'>) {
+  const { offer, menu, query } = useOffer(route.params.vendorId);
+  const avoided = useAppSelector(selectMyAllergens);
+  return (
+    <Screen title="Allergen chart" scroll={false}>
+      {offer && menu ? (
+        <AllergenChart
+          menu={menu}
+          avoided={avoided}
+          header={
+            <Section title={offer.vendor.name}>
+              <StaleMenuBanner query={query} />
+              <KitchenStatement vendor={offer.vendor} />
+            </Section>
+          }
+        />
+      ) : (
+        <Pending what="the allergen chart" query={query} />
+      )}
+    </Screen>
+  );
+}
