@@ -2,6 +2,7 @@ import type { Dispatch } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import type { Timed } from '@trundle/shared/api/common';
 import type { Reply, Route, RouteInput } from '@trundle/shared/api/routes';
+import { MESSAGES } from '@trundle/shared/messages';
 import type { Credentials } from '../services/credentials';
 import { callApi, type Failure, type Result } from '../services/http';
 import type { Services } from '../services/types';
@@ -61,6 +62,9 @@ export async function send<R extends Route>(
   const { services, credentials } = context.extra as Extra;
   const secrets = credentials.current();
   const result = await callApi({ apiUrl: services.apiUrl, ...secrets }, route, input);
+  // A reply to someone who has since left must not reach the next person's store.
+  if (secrets.deviceId !== credentials.current().deviceId)
+    return { error: { code: 'unauthorised', message: MESSAGES.signInAgain } };
 
   const now = (result.data as Partial<Timed> | undefined)?.now;
   if (now) context.dispatch(clockCompared(Date.parse(now) - Date.now()));
