@@ -10,6 +10,7 @@ import { ConfirmProvider } from './components/Confirm';
 import CrashBoundary from './components/CrashBoundary';
 import { ToastProvider } from './components/Toast';
 import { ServicesContext, useServices } from './hooks/useServices';
+import Listening from './navigation/Listening';
 import RootStack from './navigation/RootStack';
 import type { Services } from './services/types';
 import { createStore, type Store } from './store/createStore';
@@ -35,6 +36,7 @@ function Restored() {
   if (!store) return null;
   return (
     <Provider store={store}>
+      <Listening />
       <NavigationContainer
         theme={THEME}
         documentTitle={{ enabled: false }}

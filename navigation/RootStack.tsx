@@ -5,6 +5,9 @@ import DeleteDataScreen from '../screens/account/DeleteDataScreen';
 import PrivacyScreen from '../screens/account/PrivacyScreen';
 import ProfileScreen from '../screens/account/ProfileScreen';
 import SignInScreen from '../screens/account/SignInScreen';
+import CheckoutScreen from '../screens/checkout/CheckoutScreen';
+import FindOrderScreen from '../screens/orders/FindOrderScreen';
+import TrackingScreen from '../screens/orders/TrackingScreen';
 import AllergenChartScreen from '../screens/allergens/AllergenChartScreen';
 import MyAllergensScreen from '../screens/allergens/MyAllergensScreen';
 import FavouritesScreen from '../screens/favourites/FavouritesScreen';
@@ -17,6 +20,7 @@ import { selectSignedIn } from '../store/session';
 import Tabs from './Tabs';
 import type { StackParams } from './types';
 import { useArrivals } from './useArrivals';
+import { usePaymentOutcome } from './usePaymentOutcome';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -26,6 +30,7 @@ export default function RootStack() {
   const located = useAppSelector(state => !!selectSearchLocation(state));
   const still = useReducedMotion();
   useArrivals();
+  usePaymentOutcome();
 
   if (!located)
     return (
@@ -45,6 +50,9 @@ export default function RootStack() {
       />
       <Stack.Screen name="AllergenChart" component={AllergenChartScreen} />
       <Stack.Screen name="MyAllergens" component={MyAllergensScreen} />
+      <Stack.Screen name="Checkout" component={CheckoutScreen} />
+      <Stack.Screen name="Tracking" component={TrackingScreen} />
+      <Stack.Screen name="FindOrder" component={FindOrderScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="DeleteData" component={DeleteDataScreen} />

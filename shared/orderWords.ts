@@ -44,7 +44,7 @@ export const refundWords = ({ cancelCause, totalPence }: Order) =>
 
 export const dueWords = ({ readyAt }: Order) => `${formatTime(readyAt)} on ${formatDate(readyAt)}`;
 
-export const pitchWords = ({ session }: Order) =>
+export const pitchWords = ({ session }: Pick<Order, 'session'>) =>
   [session.placeLabel, session.postcode].filter(Boolean).join(', ');
 
 export const movedTitle = ({ vendor }: Order) => `${vendor.name} has a new pitch or new hours`;

@@ -4,7 +4,7 @@ import { loadCredentials } from '../services/credentials';
 import type { Services } from '../services/types';
 import { api, type Extra } from './api';
 import { signedIn } from './session';
-import { KEPT_SLICES, rootReducer } from './slices';
+import { KEPT_PREFIX, KEPT_SLICES, rootReducer } from './slices';
 
 export type Store = Awaited<ReturnType<typeof createStore>>;
 
@@ -23,7 +23,7 @@ export async function createStore(services: Services) {
     enhancers: defaults =>
       defaults().prepend(
         rememberEnhancer(services.storage, KEPT_SLICES, {
-          prefix: 'trundle.v1.',
+          prefix: KEPT_PREFIX,
           // The library's own error may quote what was stored.
           errorHandler: error =>
             services.reportCrash(new Error(`Device storage failed: ${error.name}`)),

@@ -1,0 +1,42 @@
+import { useImperativeHandle, useRef } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import ChoiceRow from '../../components/ChoiceRow';
+import FieldError from '../../components/forms/FieldError';
+import RowGroup from '../../components/RowGroup';
+import type { AnswersForm } from './useAnswers';
+
+interface Props {
+  form: AnswersForm;
+  vendorName: string;
+  reveal(part: View | null): void;
+}
+
+export default function AllergyConsent({ form: { control }, vendorName, reveal }: Props) {
+  const box = useRef<View>(null);
+  const { field, fieldState } = useController({
+    control,
+    name: 'allergy.consent',
+    rules: {
+      validate: agreed =>
+        agreed || 'Tick this to tell the kitchen, or turn off "Someone has an allergy"',
+    },
+  });
+  // The form focuses its first faulty field, which for a tick box means scrolling to it.
+  useImperativeHandle(field.ref, () => ({ focus: () => reveal(box.current) }));
+
+  return (
+    <View ref={box} collapsable={false} className="gap-1.5">
+      <RowGroup>
+        <ChoiceRow
+          role="checkbox"
+          checked={field.value}
+          onPress={() => field.onChange(!field.value)}
+          title={`I agree to share this with ${vendorName}`}
+          detail="Allergies are health information. We keep them with this order, for this vendor alone. Delete my data, under Account, withdraws them."
+        />
+      </RowGroup>
+      <FieldError message={fieldState.error?.message} />
+    </View>
+  );
+}
