@@ -1,5 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { uniqueEmail, type ApiClient } from '../../../test/support/api-client';
+import { placeOrder } from '../../../test/support/customer';
+import { setUpTrader } from '../../../test/support/trader';
 import { dumpDatabase } from '../../test/database-dump';
 import { useServer } from '../../test/harness';
 
@@ -116,4 +118,24 @@ describe('a session', () => {
     await expect(phone.call('GET /v1/orders')).rejects.toMatchObject(UNAUTHORISED);
     expect(await tablet.call('GET /v1/profile')).toEqual(phone.profile);
   });
+});
+
+test('orders placed or found as a guest join the account, and leave the phone with it', async () => {
+  const [stall, phone] = [await setUpTrader(await server.signedIn()), server.client()];
+  const placed = await placeOrder(phone, stall);
+  const { publicRef, email, id: foundId } = await placeOrder(server.client(), stall);
+  await phone.call('POST /v1/order-lookup/code', { body: { publicRef } });
+  const code = await server.inbox.codeFor(email);
+  await phone.call('POST /v1/order-lookup', { body: { publicRef, code } });
+
+  const { profile } = await phone.signIn();
+  await phone.signOut();
+  await phone.signIn();
+  for (const id of [placed.id, foundId])
+    await stall.client.call('POST /v1/trader/orders/:id/status', { id, body: { to: 'accepted' } });
+
+  expect(await phone.call('GET /v1/orders')).toEqual({ orders: [] });
+  expect(await phone.call('GET /v1/push/messages')).toEqual({ messages: [] });
+  const tablet = await server.signedIn(profile.email);
+  expect((await tablet.call('GET /v1/orders')).orders).toHaveLength(2);
 });

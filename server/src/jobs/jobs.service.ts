@@ -16,7 +16,7 @@ import { Repeater } from './repeater';
 
 const POLL_MS = 1_000;
 
-// Waits double from a second, so the tries span about five days.
+// Waits double from a second, so the tries span about three days.
 // A job whose process died is handed out again when it expires.
 const RETRIES = { retryLimit: 20, retryDelay: 1, retryBackoff: true, expireInSeconds: 45 };
 
