@@ -22,6 +22,7 @@ export const rootReducer = combineSlices(
   connectionSlice,
   favouritesSlice,
   wishesSlice,
+  lastResultsSlice,
   namesakesSlice,
   searchLocationSlice,
   sessionSlice,
