@@ -18,7 +18,7 @@ const LONG_SILENCE_MS = 7_000;
 
 const CUT_CONNECTIONS = `
   SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-  WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`;
+  WHERE datname = current_database() AND usename = current_user AND application_name <> 'audit'`;
 
 /** Makes the switch unreliable, and gives the larger blows to be struck in turn. */
 export function startHavoc({ backend, instances, sql, traffic }: World, seed: number) {

@@ -56,7 +56,10 @@ export async function openWorld(orders: number, env: Record<string, string>) {
     }
   }
 
-  const sql = (text: string, values?: unknown[]) => query(backend.databaseUrl, text, values);
+  // The name tells these connections from the servers', which get cut.
+  const database = new URL(backend.databaseUrl);
+  database.searchParams.set('application_name', 'audit');
+  const sql = (text: string, values?: unknown[]) => query(database.href, text, values);
 
   return { backend, instances, stalls, traffic, call, sql };
 }

@@ -9,6 +9,7 @@ import type { Caller } from '../access/caller';
 import { ApiError } from '../common/api-error';
 import type { Tx } from '../database/database.service';
 import { vendorLockSql } from '../vendors/vendor-lock';
+import { networkOf } from './network';
 
 // Only attempts that were never paid for count against anyone, so a crowd of real customers
 // behind one mobile network's address is not held back.
@@ -49,7 +50,7 @@ export function attemptOf(caller: Caller, request: OrderRequest, secret: string)
   return {
     userId: caller.userId,
     deviceHash: caller.deviceHash,
-    networkHash: digest(caller.ip),
+    networkHash: digest(networkOf(caller.ip)),
     idempotencyKey: request.idempotencyKey,
     requestHash: digest(JSON.stringify(request, sortKeys)),
   };

@@ -26,12 +26,12 @@ const ADOPT_GRANTS = `
   WITH moved AS (DELETE FROM order_grants WHERE device_hash = $1 RETURNING order_id)
   INSERT INTO order_grants (order_id, user_id) SELECT order_id, $2 FROM moved ON CONFLICT DO NOTHING`;
 
+// An unpaid order keeps its network's hash for its one day, or deleting would reset the limits.
 const ANONYMOUS = {
   ...NO_PERSONAL_DETAILS,
   rejectReason: null,
   userId: null,
   deviceHash: null,
-  networkHash: null,
   idempotencyKey: null,
   requestHash: null,
 };

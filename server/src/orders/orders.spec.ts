@@ -209,7 +209,7 @@ it('settles and anonymises the orders of someone who deletes their data', async 
   ]);
   const rows = await server.sql('SELECT * FROM orders WHERE vendor_id = $1', [stall.vendor.id]);
   expect(rows).toMatchObject(
-    Array(3).fill({ device_hash: null, request_hash: null, network_hash: null }),
+    Array(3).fill({ device_hash: null, request_hash: null, idempotency_key: null }),
   );
   expect(JSON.stringify(rows)).not.toMatch(/Kiwi|lupin|Blue door|Test |example\.com|7700900123/);
 });

@@ -40,6 +40,7 @@ export class SwitchClient implements OnApplicationShutdown {
         headers: { 'api-key': secretKey, 'content-type': 'application/json' },
         body: JSON.stringify(body),
       });
+      // Hyperswitch nests a refusal under `error`, though its API description shows it flat.
       const answer = (await reply.body.json()) as T & { error?: { code: string } };
       if (reply.statusCode === 200) return answer;
       if (tolerate && answer.error?.code === tolerate) return null;
