@@ -8,6 +8,7 @@ export interface ReceivedMail {
   subject: string;
   text: string;
   html: string;
+  messageId?: string;
   receivedAt: string;
 }
 
@@ -33,13 +34,16 @@ export async function startInbox() {
       onRcptTo: ({ address }, _session, done) =>
         done(address.endsWith('.invalid') ? new Error(`No mailbox for ${address}`) : undefined),
       onData(stream, { envelope }, done) {
-        simpleParser(stream, { skipTextToHtml: true }).then(({ subject = '', text = '', html }) => {
-          const receivedAt = new Date().toISOString();
-          for (const { address } of envelope.rcptTo)
-            mails.push({ to: address, subject, text, html: html || '', receivedAt });
-          events.emit('mail');
-          done();
-        }, done);
+        simpleParser(stream, { skipTextToHtml: true }).then(
+          ({ subject = '', text = '', html, messageId }) => {
+            const receivedAt = new Date().toISOString();
+            for (const { address } of envelope.rcptTo)
+              mails.push({ to: address, subject, text, html: html || '', messageId, receivedAt });
+            events.emit('mail');
+            done();
+          },
+          done,
+        );
       },
     });
     // A sender that is killed resets its connections.

@@ -12,9 +12,8 @@ import type { Tx } from '../database/database.service';
 import { withSetupLock } from '../database/setup-lock';
 import { Settings } from '../settings/settings';
 import type { Job, Queue } from './queue';
+import { QueueWorker, type JobHandler } from './queue-worker';
 import { Repeater } from './repeater';
-
-const POLL_MS = 1_000;
 
 // Waits double from a second, so the tries span about three days.
 // A job whose process died is handed out again when it expires.
@@ -64,31 +63,10 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy, OnApplicat
   }
 
   /** A job may run more than once, so `handle` must be safe to repeat. */
-  work<Data extends object>(
-    { name }: Queue<Data>,
-    handle: (data: Data, attempt: number) => Promise<unknown>,
-    batchSize = 50,
-  ) {
-    const worker = this.every(POLL_MS, async () => {
-      const batch = await this.boss.fetch<Data>(name, { batchSize, includeMetadata: true });
-      const done: string[] = [];
-      const failed: string[] = [];
-      await Promise.all(
-        batch.map(async ({ id, data, retryCount }) => {
-          try {
-            await handle(data, retryCount + 1);
-            done.push(id);
-          } catch (error) {
-            this.logger.warn(`${name} job ${id}, try ${retryCount + 1}: ${describeError(error)}`);
-            failed.push(id);
-          }
-        }),
-      );
-      if (done.length > 0) await this.boss.deleteJob(name, done);
-      if (failed.length > 0) await this.boss.fail(name, failed);
-      if (batch.length === batchSize) void worker.run();
-    });
+  work<Data extends object>({ name }: Queue<Data>, handle: JobHandler<Data>, mostAtOnce = 50) {
+    const worker = new QueueWorker(this.boss, name, handle, mostAtOnce);
     this.workers.set(name, worker);
+    this.repeaters.push(worker);
   }
 
   /** Runs on every server, from start-up until shut-down. */

@@ -8,15 +8,17 @@ import { Queue, type Job } from './queue';
 
 const server = useServer();
 
-const CHORES = new Queue<{ id: number; failures?: number }>('chores');
+const CHORES = new Queue<{ id: number; failures?: number; hangs?: boolean }>('chores');
 
 let jobs: Jobs;
 let runs: number[];
+let release: () => void;
 
 beforeAll(async () => {
   jobs = new Jobs(server.get(Settings as any), server.get(DataSource));
-  jobs.work(CHORES, async ({ id, failures = 0 }, attempt) => {
+  jobs.work(CHORES, async ({ id, failures = 0, hangs }, attempt) => {
     runs.push(id);
+    if (hangs) await new Promise<void>(resolve => (release = resolve));
     if (attempt <= failures) throw new Error('Not yet');
   });
   await jobs.onApplicationBootstrap();
@@ -40,6 +42,18 @@ test('a failing job is tried again, and the rest of its batch is not', async () 
   expect(runs.filter(id => id === 0)).toHaveLength(2);
   expect(runs).toHaveLength(302);
   expect(await server.sql('SELECT FROM pgboss.job')).toEqual([]);
+});
+
+test('a job that hangs holds no other back', async () => {
+  const others = Array.from({ length: 120 }, (_, id) => CHORES.job({ id }));
+  await enqueue(CHORES.job({ id: -1, hangs: true }));
+  await enqueue(...others);
+  await expect
+    .poll(() => server.sql('SELECT state FROM pgboss.job'))
+    .toEqual([{ state: 'active' }]);
+  release();
+  await server.drain();
+  expect(runs).toHaveLength(121);
 });
 
 test('a timer waits for its time', async () => {

@@ -2,6 +2,8 @@ import Handlebars from 'handlebars';
 
 /** Every part is plain text, shown in this order under the subject. */
 export interface Mail {
+  /** The same on every try, so that a mailbox can drop a repeat. */
+  id?: string;
   to: string;
   subject: string;
   paragraphs: string[];

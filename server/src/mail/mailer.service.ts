@@ -21,13 +21,16 @@ const isBounce = ({ command, response = '' }: SmtpFailure) =>
 export class Mailer implements OnApplicationShutdown {
   private readonly logger = new Logger('Mailer');
   private readonly transport;
+  private readonly domain: string;
 
-  constructor({ smtp, mailFrom }: Settings) {
+  constructor({ smtp, mailFrom, publicUrl }: Settings) {
+    this.domain = new URL(publicUrl).hostname;
     this.transport = createTransport(
       {
         ...smtp,
         pool: true,
-        maxConnections: 10,
+        maxConnections: 20,
+        maxMessages: 1_000,
         connectionTimeout: TIMEOUT_MS,
         greetingTimeout: TIMEOUT_MS,
         socketTimeout: 3 * TIMEOUT_MS,
@@ -38,9 +41,15 @@ export class Mailer implements OnApplicationShutdown {
 
   /** Throws only when another try could succeed. An address refused for good has `bounced`. */
   send(mail: Mail): Promise<'sent' | 'bounced'> {
-    const { to, subject } = mail;
+    const { id, to, subject } = mail;
     return this.transport
-      .sendMail({ to: { name: '', address: to }, subject, text: asText(mail), html: asHtml(mail) })
+      .sendMail({
+        to: { name: '', address: to },
+        subject,
+        text: asText(mail),
+        html: asHtml(mail),
+        messageId: id && `<${id}@${this.domain}>`,
+      })
       .then(
         () => 'sent',
         (cause: SmtpFailure) => {

@@ -41,6 +41,7 @@ export class PushFallback implements OnModuleInit {
     );
     if (!message) return;
     await this.mailer.send({
+      id,
       to: message.address,
       subject: message.title,
       paragraphs: [message.body],

@@ -131,13 +131,19 @@ describe('the e-mail fallback', () => {
   test('goes once, after a minute, with two servers', async () => {
     const second = await server.another();
     const emailFallback = uniqueEmail();
-    await send(push(server.client(), 'Ready <b>now</b>', { emailFallback }));
+    const guest = server.client();
+    await send(push(guest, 'Ready <b>now</b>', { emailFallback }));
+    const messageId = `<${(await waiting(guest))[0].id}@127.0.0.1>`;
     await server.drain();
     expect(mailsTo(emailFallback)).toEqual([]);
     await server.advance(61_000);
     await server.advance(61_000);
     expect(mailsTo(emailFallback)).toMatchObject([
-      { subject: 'Ready <b>now</b>', html: expect.stringContaining('Ready &lt;b&gt;now') },
+      {
+        messageId,
+        subject: 'Ready <b>now</b>',
+        html: expect.stringContaining('Ready &lt;b&gt;now'),
+      },
     ]);
     await second.stop();
   });
