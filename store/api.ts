@@ -1,5 +1,5 @@
 import type { Dispatch } from '@reduxjs/toolkit';
-import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { createApi, fakeBaseQuery, type QueryReturnValue } from '@reduxjs/toolkit/query/react';
 import type { Timed } from '@trundle/shared/api/common';
 import type { Reply, Route, RouteInput } from '@trundle/shared/api/routes';
 import { MESSAGES } from '@trundle/shared/messages';
@@ -80,5 +80,9 @@ type Argument<R extends Route> = keyof RouteInput<R> extends never ? void : Rout
 
 /** The core of an endpoint, typed from the contract: `build.query({ ...route('GET /v1/profile') })`. */
 export const route = <R extends Route>(name: R) => ({
-  queryFn: (input: Argument<R>, context: Context) => send(context, name, input as RouteInput<R>),
+  queryFn: (
+    input: Argument<R>,
+    context: Context,
+  ): Promise<QueryReturnValue<Reply<R>, Failure, undefined>> =>
+    send(context, name, input as RouteInput<R>),
 });
