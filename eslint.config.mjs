@@ -6,7 +6,7 @@ import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-// A folder imports only from those after it.
+// Each layer may import only from the layers after it in this list.
 const LAYERS = [
   'dev',
   'test',
@@ -22,17 +22,24 @@ const LAYERS = [
   'shared',
 ];
 
+const layerZones = LAYERS.flatMap((target, index) =>
+  LAYERS.slice(0, index).map(from => ({
+    target,
+    from,
+    except: target === 'screens' && from === 'navigation' ? ['./types.ts'] : [],
+  })),
+);
+const serverZones = LAYERS.filter(layer => layer !== 'shared').map(from => ({
+  target: 'server',
+  from,
+}));
+const sourceLayers = LAYERS.filter(layer => layer !== 'dev' && layer !== 'test');
+
 const zones = [
-  ...LAYERS.flatMap((target, depth) =>
-    LAYERS.slice(0, depth).map(from => ({
-      target,
-      from,
-      except: target === 'screens' && from === 'navigation' ? ['./types.ts'] : [],
-    })),
-  ),
-  { target: 'server', from: LAYERS.filter(layer => layer !== 'shared') },
-  { target: LAYERS.slice(2), from: 'server' },
-  { target: LAYERS.slice(2).filter(layer => layer !== 'services'), from: 'services/native' },
+  ...layerZones,
+  ...serverZones,
+  { target: sourceLayers, from: 'server' },
+  { target: sourceLayers.filter(layer => layer !== 'services'), from: 'services/native' },
 ];
 
 const TESTS = ['**/*.{test,spec}.{ts,tsx}', '**/test/**'];
@@ -71,6 +78,7 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['server/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: TESTS,
