@@ -1,26 +1,30 @@
 import { balanceOf, TEST_CARDS } from '../../stand-ins/switch';
 import type { Backend } from '../../support/backend';
-import { setUpTrader } from '../../support/trader';
 import { expect } from '../support/journey';
-import type { Phone, PhoneOptions } from '../support/Phone';
-import { fillBasket } from './menu';
+import type { Phone } from '../support/Phone';
 
-export const GUEST = {
+export const GUEST_DETAILS = {
   Name: 'Test Customer',
   Phone: '07700 900123',
   'E-mail': 'customer@example.com',
 };
 
-export type Stall = Awaited<ReturnType<typeof setUpTrader>>;
+export const getPayButton = (phone: Phone) => phone.button(/^Pay £/);
 
-export const payButton = (phone: Phone) => phone.button(/^Pay £/);
+/** Matches the available slots only: the name of a full slot ends in "Full". */
+export const getSlotChips = (phone: Phone) => phone.role('radio', /^\d\d:\d\d$/);
 
-export const timeChips = (phone: Phone) => phone.role('radio', /^\d\d:\d\d$/);
+export const getConsentCheckbox = (phone: Phone) =>
+  phone.role('checkbox', /^I agree to share this/);
 
-/** From the Basket tab. It takes the second time on offer, since the first could lapse during a test. */
+/** A button on the switch stand-in's 3-D Secure page. */
+export const getBankButton = (phone: Phone, name: 'Approve' | 'Fail') =>
+  phone.page.frameLocator('iframe').getByRole('button', { name });
+
+/** Starts on the Basket tab. Selects the second slot, because the first can expire during a test. */
 export async function openCheckout(phone: Phone) {
   await phone.tap(/^Checkout/);
-  await timeChips(phone).nth(1).click();
+  await getSlotChips(phone).nth(1).click();
 }
 
 export async function chooseDelivery(phone: Phone, postcode: string) {
@@ -28,57 +32,41 @@ export async function chooseDelivery(phone: Phone, postcode: string) {
   await phone.fill({ Address: '1 Sample Street', Town: 'Manchester', Postcode: postcode });
 }
 
-export const enterCard = (phone: Phone, number: string = TEST_CARDS.accepted) =>
+export const enterCard = (phone: Phone, cardNumber: string = TEST_CARDS.accepted) =>
   phone.fill({
-    'Card number': number,
+    'Card number': cardNumber,
     'Expiry date': `12/${new Date().getFullYear() + 2}`,
     'Security code': '123',
   });
 
-export async function payWith(phone: Phone, number?: string) {
-  await enterCard(phone, number);
-  await payButton(phone).click();
+export async function payWithCard(phone: Phone, cardNumber?: string) {
+  await enterCard(phone, cardNumber);
+  await getPayButton(phone).click();
 }
 
-export const consentBox = (phone: Phone) => phone.role('checkbox', /^I agree to share this/);
-
-/** Waits for tracking to open on a live order, and gives its reference. */
-export async function trackedReference(phone: Phone) {
+/** Waits for the tracking screen of a live order, and returns the order's reference. */
+export async function waitForTracking(phone: Phone) {
   const reference = phone.role('img', /^Reference/);
   await expect(reference).toBeVisible();
   return reference.innerText();
 }
 
-/** From the Basket tab to tracking, for collection. Pass no `details` where the phone knows them. */
-export async function checkOut(phone: Phone, details: Record<string, string> = GUEST) {
-  await openCheckout(phone);
-  await phone.fill(details);
-  await payWith(phone);
-  return trackedReference(phone);
-}
-
-interface Scene {
-  backend: Backend;
-  openPhone(options?: PhoneOptions): Promise<Phone>;
-}
-
-/** A trader, and a guest at their checkout with a burrito (£8.50) and only the card left to enter. */
-export async function guestAtCheckout(
-  { backend, openPhone }: Scene,
-  trader?: Parameters<typeof setUpTrader>[1],
-  options?: PhoneOptions,
+/**
+ * Goes from the Basket tab to tracking with a collection order, and returns its reference.
+ * Pass `{}` as `fieldValues` when the contact details are prefilled.
+ */
+export async function completeCheckout(
+  phone: Phone,
+  fieldValues: Record<string, string> = GUEST_DETAILS,
 ) {
-  const stall = await setUpTrader(await backend.client().signIn(), trader);
-  const phone = await openPhone({ near: 'M1 1AE', ...options });
-  await fillBasket(phone);
   await openCheckout(phone);
-  await phone.fill(GUEST);
-  return { stall, phone };
+  await phone.fill(fieldValues);
+  await payWithCard(phone);
+  return waitForTracking(phone);
 }
 
-/** The pence that the bank holds or has taken, for each payment that has any. */
-export const charges = (backend: Backend) =>
-  [...backend.switch.ledger.values()]
-    .map(balanceOf)
-    .map(({ held, taken }) => held + taken)
-    .filter(Boolean);
+/** Returns the held plus captured pence of each payment whose balance is not zero. */
+export function listCharges(backend: Backend) {
+  const balances = [...backend.switch.ledger.values()].map(balanceOf);
+  return balances.map(({ held, taken }) => held + taken).filter(pence => pence !== 0);
+}
