@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { INestApplication, Type } from '@nestjs/common';
+import type { Abstract, INestApplication, Type } from '@nestjs/common';
 import { afterAll, beforeAll, vi } from 'vitest';
 import type { Inbox } from '../../test/stand-ins/inbox';
 import type { PaymentSwitch } from '../../test/stand-ins/switch';
@@ -68,7 +68,7 @@ export class TestServer {
 
   signedIn = (email?: string) => this.client().signIn(email);
 
-  get = <T>(type: Type<T>): T => this.apps[0].get(type, { strict: false });
+  get = <T>(token: Type<T> | Abstract<T>): T => this.apps[0].get(token, { strict: false });
 
   sql = (text: string, values?: unknown[]) => this.get(Database).rows<any>(text, values);
 

@@ -2,6 +2,7 @@ import { LIMITS } from '@trundle/shared/limits';
 import { expect, onTestFinished, test } from 'vitest';
 import { useServer } from '../../test/harness';
 import { Mailer } from '../mail/mailer.service';
+import { Settings } from '../settings/settings';
 
 const server = useServer();
 
@@ -71,7 +72,7 @@ test('web pages may call only from the named origins', async () => {
 
 test('mail that needs TLS is not sent to a server without it', async () => {
   const smtp = { url: server.inbox.url, requireTLS: true };
-  const mailer = new Mailer({ smtp, mailFrom: 'orders@example.com' } as any);
+  const mailer = new Mailer({ ...server.get(Settings), smtp });
   onTestFinished(() => mailer.onApplicationShutdown());
   const sending = mailer.send({ to: 'a@example.com', subject: 'Private', paragraphs: [] });
   await expect(sending).rejects.toMatchObject({ cause: { code: 'ETLS' } });
