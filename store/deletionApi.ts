@@ -1,5 +1,4 @@
-import type { Confirmable } from '@trundle/shared/api/common';
-import { api, forgetPerson, route, send } from './api';
+import { api, forgetPerson, route } from './api';
 
 export const { useDeletionPreviewQuery, useDeleteDataMutation } = api.injectEndpoints({
   endpoints: build => ({
@@ -8,14 +7,14 @@ export const { useDeletionPreviewQuery, useDeleteDataMutation } = api.injectEndp
       providesTags: ['Orders', 'Board'],
       keepUnusedDataFor: 0,
     }),
-    deleteData: build.mutation<null, Confirmable>({
-      async queryFn(body, context) {
-        const { error } = await send(context, 'POST /v1/deletion', { body });
-        if (error) return { error };
-        await forgetPerson(context, 'deleted');
-        return { data: null };
+    deleteData: build.mutation({
+      ...route('POST /v1/deletion'),
+      // `forgetPerson` resets the API state, which aborts pending mutations, so it must run after this one settles.
+      async onQueryStarted(_input, context) {
+        const [outcome] = await Promise.allSettled([context.queryFulfilled]);
+        if (outcome.status === 'fulfilled') await forgetPerson(context, 'deleted');
       },
-      invalidatesTags: ['Orders'],
+      invalidatesTags: (_result, error) => (error ? ['Orders'] : []),
     }),
   }),
 });

@@ -27,18 +27,19 @@ export default function DeleteDataScreen() {
       </Screen>
     );
 
-  // An order that arrives while this is on screen is refused by the server, not cancelled unseen.
+  // With `confirmed` false, the server refuses the deletion if an order was placed after the preview loaded.
   const confirmed = preview.ordersToCancel + (preview.vendor?.liveOrders ?? 0) > 0;
 
-  async function ask() {
-    const sure = await confirm({
+  async function confirmDeletion() {
+    const isConfirmed = await confirm({
       title: 'Delete your data?',
       message: "This can't be undone.",
       confirmLabel: 'Yes, delete it',
       danger: true,
     });
-    if (sure && !(await deleteData({ confirmed })).error)
-      toast({ message: 'Your data has been deleted' });
+    if (!isConfirmed) return;
+    const result = await deleteData({ body: { confirmed } });
+    if (!result.error) toast({ message: 'Your data has been deleted' });
   }
 
   return (
@@ -50,7 +51,7 @@ export default function DeleteDataScreen() {
           look="danger"
           busy={isLoading}
           disabled={preview.ordersInProgress > 0}
-          onPress={ask}
+          onPress={confirmDeletion}
         />
       }
     >
