@@ -15,6 +15,17 @@ import NearbyAlertsScreen from '../screens/favourites/NearbyAlertsScreen';
 import LocationScreen from '../screens/location/LocationScreen';
 import WelcomeScreen from '../screens/location/WelcomeScreen';
 import VendorScreen from '../screens/vendor/VendorScreen';
+import OwnChartScreen from '../screens/vendor-mode/allergens/OwnChartScreen';
+import BoardScreen from '../screens/vendor-mode/board/BoardScreen';
+import VendorHomeScreen from '../screens/vendor-mode/home/VendorHomeScreen';
+import ItemEditorScreen from '../screens/vendor-mode/item/ItemEditorScreen';
+import MenuEditorScreen from '../screens/vendor-mode/menu/MenuEditorScreen';
+import VendorProfileScreen from '../screens/vendor-mode/profile/VendorProfileScreen';
+import RushScreen from '../screens/vendor-mode/rush/RushScreen';
+import PitchesScreen from '../screens/vendor-mode/sessions/PitchesScreen';
+import SessionEditorScreen from '../screens/vendor-mode/sessions/SessionEditorScreen';
+import SessionOrdersScreen from '../screens/vendor-mode/sessions/SessionOrdersScreen';
+import SessionsScreen from '../screens/vendor-mode/sessions/SessionsScreen';
 import { selectSearchLocation } from '../store/searchLocation';
 import { selectSignedIn } from '../store/session';
 import Tabs from './Tabs';
@@ -27,12 +38,12 @@ const Stack = createNativeStackNavigator<StackParams>();
 /** Inner screens cover the tabs, so one stack serves them all. */
 export default function RootStack() {
   const signedIn = useAppSelector(selectSignedIn);
-  const located = useAppSelector(state => !!selectSearchLocation(state));
-  const still = useReducedMotion();
+  const hasLocation = useAppSelector(state => !!selectSearchLocation(state));
+  const reducedMotion = useReducedMotion();
   useArrivals();
   usePaymentOutcome();
 
-  if (!located)
+  if (!hasLocation)
     return (
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
@@ -40,7 +51,9 @@ export default function RootStack() {
     );
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Location" component={LocationScreen} />
       <Stack.Screen
@@ -61,6 +74,17 @@ export default function RootStack() {
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="Favourites" component={FavouritesScreen} />
           <Stack.Screen name="NearbyAlerts" component={NearbyAlertsScreen} />
+          <Stack.Screen name="VendorHome" component={VendorHomeScreen} />
+          <Stack.Screen name="Board" component={BoardScreen} />
+          <Stack.Screen name="Rush" component={RushScreen} />
+          <Stack.Screen name="VendorProfile" component={VendorProfileScreen} />
+          <Stack.Screen name="MenuEditor" component={MenuEditorScreen} />
+          <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+          <Stack.Screen name="OwnChart" component={OwnChartScreen} />
+          <Stack.Screen name="Sessions" component={SessionsScreen} />
+          <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />
+          <Stack.Screen name="SessionOrders" component={SessionOrdersScreen} />
+          <Stack.Screen name="Pitches" component={PitchesScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

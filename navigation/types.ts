@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { OwnSession } from '@trundle/shared/api/trader';
 
 export type TabParams = {
   Discover: undefined;
@@ -26,7 +27,18 @@ export type StackParams = {
   Favourites: undefined;
   NearbyAlerts: undefined;
   VendorHome: undefined;
-  Board: undefined;
+  /** `orderId` selects the lane that holds that order. */
+  Board: { orderId: string } | undefined;
+  Rush: undefined;
+  VendorProfile: undefined;
+  MenuEditor: undefined;
+  /** Edits `itemId`, duplicates `sourceItemId`, or else adds a dish. */
+  ItemEditor: { itemId?: string; sourceItemId?: string; sectionId?: string } | undefined;
+  OwnChart: undefined;
+  Sessions: undefined;
+  SessionEditor: { session: OwnSession } | undefined;
+  SessionOrders: { session: OwnSession };
+  Pitches: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -6,7 +6,7 @@ import { useToast } from '../components/Toast';
 import { useServices } from '../hooks/useServices';
 import { useAppSelector } from '../hooks/useStore';
 
-/** Handles what comes unasked: a tapped notification, a push that could not be shown, an ended session. */
+/** Handles notification taps, in-app toasts for pushes without permission, and session expiry. */
 export function useArrivals() {
   const navigation = useNavigation();
   const { push } = useServices();
@@ -14,21 +14,22 @@ export function useArrivals() {
   const expired = useAppSelector(state => state.session.expired);
 
   useEffect(() => {
-    function open(target: PushTarget) {
-      if (target.screen === 'board') navigation.navigate('Board', undefined, { pop: true });
+    function openTarget(target: PushTarget) {
+      if (target.screen === 'board')
+        navigation.navigate('Board', { orderId: target.orderId }, { pop: true });
       else if (target.screen === 'order')
         navigation.navigate('Tracking', { orderId: target.orderId });
       else
         navigation.navigate('Vendor', { vendorId: target.vendorId, sessionId: target.sessionId });
     }
-    const stopOpens = push.onOpen(open);
-    const stopMessages = push.onMessage(async ({ title, target }) => {
+    const unsubscribeFromTaps = push.onOpen(openTarget);
+    const unsubscribeFromMessages = push.onMessage(async ({ title, target }) => {
       if ((await push.permissionState()) === 'granted') return;
-      toast({ message: title, action: { label: 'View', onPress: () => open(target) } });
+      toast({ message: title, action: { label: 'View', onPress: () => openTarget(target) } });
     });
     return () => {
-      stopOpens();
-      stopMessages();
+      unsubscribeFromTaps();
+      unsubscribeFromMessages();
     };
   }, [navigation, push, toast]);
 

@@ -5,5 +5,6 @@ import { useNow } from '../useNow';
 
 export function useLanes(board: Board | undefined) {
   const now = useNow();
-  return useMemo(() => sortIntoLanes(board?.orders ?? [], now), [board, now]);
+  const orders = board?.orders;
+  return useMemo(() => sortIntoLanes(orders ?? [], now), [orders, now]);
 }

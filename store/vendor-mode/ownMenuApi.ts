@@ -1,7 +1,10 @@
-import type { Menu, StockEdit } from '@trundle/shared/api/menu';
+import type { QueryReturnValue } from '@reduxjs/toolkit/query';
+import type { Menu, MenuOption, StockEdit } from '@trundle/shared/api/menu';
+import { searchKey } from '@trundle/shared/discovery';
 import { itemsOf, optionsOf } from '@trundle/shared/menuRules';
-import type { Result } from '../../services/http';
+import type { Failure } from '../../services/http';
 import { api, route, send } from '../api';
+import type { Thunk } from '../slices';
 
 type Context = Parameters<typeof send>[0];
 
@@ -11,7 +14,7 @@ const readApi = api.injectEndpoints({
   }),
 });
 
-const received = (value: Menu) =>
+const cacheMenu = (value: Menu) =>
   readApi.util.upsertQueryEntries([{ endpointName: 'ownMenu', arg: undefined, value }]);
 
 const restocked = (id: string, stock: StockEdit) =>
@@ -21,11 +24,26 @@ const restocked = (id: string, stock: StockEdit) =>
     Object.assign(items.find(isMeant) ?? items.flatMap(optionsOf).find(isMeant) ?? {}, stock);
   });
 
-/** An edit answers with the whole menu. A refusal may mean that ours is out of date. */
-const edit = <Input>(call: { queryFn(input: Input, context: Context): Promise<Result<Menu>> }) => ({
-  async queryFn(input: Input, context: Context) {
-    const result = await call.queryFn(input, context);
-    context.dispatch(result.data ? received(result.data) : api.util.invalidateTags(['OwnMenu']));
+/** Finds the cached menu's other options with the same `name` and `soldOut` value. */
+export const findMatchingOptions =
+  ({ id, name, soldOut }: MenuOption): Thunk<MenuOption[]> =>
+  (_, getState) =>
+    itemsOf(readApi.endpoints.ownMenu.select()(getState()).data ?? { sections: [] })
+      .flatMap(optionsOf)
+      .filter(
+        other =>
+          other.id !== id && other.soldOut === soldOut && searchKey(other.name) === searchKey(name),
+      );
+
+type MenuResult = QueryReturnValue<Menu, Failure, undefined>;
+
+/** Caches the whole menu that an edit returns. On an error, refetches it, as it may be stale. */
+const defineMenuEdit = <Input>(endpoint: {
+  queryFn(input: Input, context: Context): Promise<MenuResult>;
+}) => ({
+  async queryFn(input: Input, context: Context): Promise<MenuResult> {
+    const result = await endpoint.queryFn(input, context);
+    context.dispatch(result.data ? cacheMenu(result.data) : api.util.invalidateTags(['OwnMenu']));
     return result;
   },
   invalidatesTags: ['Menu' as const],
@@ -45,18 +63,20 @@ export const {
   useSetStockMutation,
 } = readApi.injectEndpoints({
   endpoints: build => ({
-    addSection: build.mutation(edit(route('POST /v1/trader/sections'))),
-    renameSection: build.mutation(edit(route('PUT /v1/trader/sections/:id'))),
-    removeSection: build.mutation(edit(route('DELETE /v1/trader/sections/:id'))),
-    arrangeSections: build.mutation(edit(route('PUT /v1/trader/menu/order'))),
-    arrangeItems: build.mutation(edit(route('PUT /v1/trader/sections/:id/order'))),
-    addItem: build.mutation(edit(route('POST /v1/trader/items'))),
-    editItem: build.mutation(edit(route('PUT /v1/trader/items/:id'))),
-    removeItem: build.mutation(edit(route('DELETE /v1/trader/items/:id'))),
-    confirmAllergens: build.mutation(edit(route('POST /v1/trader/menu/confirm-allergens'))),
-    setStock: build.mutation<Menu, { of: 'items' | 'options'; id: string; body: StockEdit }>({
-      queryFn: ({ of, ...input }, context) =>
-        send(context, `PATCH /v1/trader/${of}/:id/stock`, input),
+    addSection: build.mutation(defineMenuEdit(route('POST /v1/trader/sections'))),
+    renameSection: build.mutation(defineMenuEdit(route('PUT /v1/trader/sections/:id'))),
+    removeSection: build.mutation(defineMenuEdit(route('DELETE /v1/trader/sections/:id'))),
+    arrangeSections: build.mutation(defineMenuEdit(route('PUT /v1/trader/menu/order'))),
+    arrangeItems: build.mutation(defineMenuEdit(route('PUT /v1/trader/sections/:id/order'))),
+    addItem: build.mutation(defineMenuEdit(route('POST /v1/trader/items'))),
+    editItem: build.mutation(defineMenuEdit(route('PUT /v1/trader/items/:id'))),
+    removeItem: build.mutation(defineMenuEdit(route('DELETE /v1/trader/items/:id'))),
+    confirmAllergens: build.mutation(
+      defineMenuEdit(route('POST /v1/trader/menu/confirm-allergens')),
+    ),
+    setStock: build.mutation<Menu, { resource: 'items' | 'options'; id: string; body: StockEdit }>({
+      queryFn: ({ resource, ...input }, context) =>
+        send(context, `PATCH /v1/trader/${resource}/:id/stock`, input),
       onQueryStarted({ id, body }, { dispatch, queryFulfilled }) {
         queryFulfilled.catch(dispatch(restocked(id, body)).undo);
       },

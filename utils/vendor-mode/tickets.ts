@@ -9,31 +9,37 @@ import {
 
 export type TicketStep = StatusMove | Delay | 'allergy-seen' | 'dismiss';
 
-/** What a ticket's big button says and does. */
-export function nextStep(order: Order): { label: string; step: TicketStep } {
+/** The label and request of a ticket's primary button. */
+export function getNextStep(order: Order): { label: string; step: TicketStep } {
   if (!isLive(order.status)) return { label: 'Dismiss', step: 'dismiss' };
-  const unread = awaitsAllergyCheck(order);
+  const hasUnreadAllergy = awaitsAllergyCheck(order);
   if (order.status === 'placed') {
-    const label = unread ? 'Allergy read, accept' : 'Accept';
-    return { label, step: { to: 'accepted', allergySeen: unread } };
+    const label = hasUnreadAllergy ? 'Allergy read, accept' : 'Accept';
+    return { label, step: { to: 'accepted', allergySeen: hasUnreadAllergy } };
   }
-  if (unread) return { label: "I've read the allergy", step: 'allergy-seen' };
+  if (hasUnreadAllergy) return { label: "I've read the allergy", step: 'allergy-seen' };
   const to = order.status === 'accepted' ? handoverStatus(order.fulfilment) : 'completed';
   return { label: STATUS_LABELS[to], step: { to } };
 }
 
 /**
- * On a bad signal a poll can answer after a later tap, and must not undo it. This goes by what only
- * ever advances, since two servers' clocks may disagree. An unchanged order keeps its identity.
+ * A poll's response can arrive after that of a later mutation, and must not revert it. Compares
+ * monotonic fields, because server clocks may be skewed. Returns `cached` when nothing changed.
  */
-export function furthestOn(known: Order | undefined, arrived: Order): Order {
-  if (!known) return arrived;
-  const gains = [
-    arrived.timeline.length - known.timeline.length,
-    arrived.corrections.length - known.corrections.length,
-    Date.parse(arrived.readyAt) - Date.parse(known.readyAt),
-    Number(awaitsAllergyCheck(known)) - Number(awaitsAllergyCheck(arrived)),
+export function pickNewerOrder(cached: Order | undefined, received: Order): Order {
+  if (!cached) return received;
+  const deltas = [
+    received.timeline.length - cached.timeline.length,
+    received.corrections.length - cached.corrections.length,
+    Date.parse(received.readyAt) - Date.parse(cached.readyAt),
+    Number(awaitsAllergyCheck(cached)) - Number(awaitsAllergyCheck(received)),
   ];
-  const unchanged = arrived.updatedAt === known.updatedAt && gains.every(gain => gain === 0);
-  return unchanged || gains.some(gain => gain < 0) ? known : arrived;
+  const isUnchanged = received.updatedAt === cached.updatedAt && deltas.every(delta => delta === 0);
+  const isStale = deltas.some(delta => delta < 0);
+  return isUnchanged || isStale ? cached : received;
 }
+
+export const getCustomerLabel = (order: Order) => order.customerName || 'Customer details deleted';
+
+export const formatOrderLines = (order: Order) =>
+  order.lines.map(line => `${line.qty} × ${line.itemName}`).join(', ');

@@ -1,0 +1,69 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import { useDeferredValue, useEffect, useEffectEvent } from 'react';
+import { LIMITS } from '@trundle/shared/limits';
+import Button from '../../../components/Button';
+import Pending from '../../../components/Pending';
+import Screen from '../../../components/Screen';
+import { useServices } from '../../../hooks/useServices';
+import { useAppSelector } from '../../../hooks/useStore';
+import { useLanes } from '../../../hooks/vendor-mode/useLanes';
+import { useSelectedLane } from '../../../hooks/vendor-mode/useSelectedLane';
+import type { ScreenProps } from '../../../navigation/types';
+import { selectOnline } from '../../../store/connection';
+import { useBoardQuery } from '../../../store/vendor-mode/boardApi';
+import { LANES } from '../../../utils/vendor-mode/lanes';
+import LaneBar from './LaneBar';
+import StaleBanner from './StaleBanner';
+import TicketList from './TicketList';
+
+export default function BoardScreen({ navigation, route: { params } }: ScreenProps<'Board'>) {
+  const { keepAwake } = useServices();
+  const online = useAppSelector(selectOnline);
+  const query = useBoardQuery(undefined, {
+    pollingInterval: LIMITS.orderPollMs,
+    refetchOnMountOrArgChange: true,
+  });
+  const board = query.currentData;
+  const lanes = useLanes(board);
+  const [selectedLane, setSelectedLane] = useSelectedLane(lanes);
+  // Deferred so that the tab responds before its tickets render.
+  const renderedLane = useDeferredValue(selectedLane);
+  const isStale = !online || !!query.error;
+
+  useEffect(() => keepAwake(), [keepAwake]);
+
+  const notifiedLane = LANES.find(lane => lanes[lane].some(order => order.id === params?.orderId));
+  const hasNotifiedOrder = notifiedLane !== undefined;
+  const selectNotifiedLane = useEffectEvent(() => {
+    if (notifiedLane) setSelectedLane(notifiedLane);
+  });
+  // Runs once per tapped notification, as soon as its order is on the board.
+  useEffect(() => selectNotifiedLane(), [params, hasNotifiedOrder]);
+
+  return (
+    <Screen
+      title="Live orders"
+      scroll={false}
+      actions={
+        <Button
+          label="Rush"
+          spokenLabel="Rush controls"
+          icon={Gauge}
+          look="secondary"
+          size="small"
+          onPress={() => navigation.navigate('Rush')}
+        />
+      }
+      footer={
+        board && <LaneBar lanes={lanes} selectedLane={selectedLane} onSelect={setSelectedLane} />
+      }
+    >
+      {board && isStale && <StaleBanner online={online} fetchedAt={board.now} />}
+      {board ? (
+        <TicketList lanes={lanes} lane={renderedLane} isStale={isStale} />
+      ) : (
+        <Pending what="your orders" query={query} />
+      )}
+    </Screen>
+  );
+}

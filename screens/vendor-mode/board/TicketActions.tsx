@@ -1,0 +1,74 @@
+import Phone from 'lucide-react-native/icons/phone';
+import { View } from 'react-native';
+import type { Order } from '@trundle/shared/api/orders';
+import { isLive, mayDelay } from '@trundle/shared/orderStatus';
+import Button from '../../../components/Button';
+import FieldError from '../../../components/forms/FieldError';
+import { useCall } from '../../../hooks/useCall';
+import { useTicketStep } from '../../../hooks/vendor-mode/useTicketStep';
+import { getNextStep } from '../../../utils/vendor-mode/tickets';
+
+export interface TicketSheet {
+  orderId: string;
+  type: 'late' | 'reason';
+}
+
+export interface TicketProps {
+  order: Order;
+  /** False just after the ticket has changed or moved. Its buttons then ignore taps. */
+  isStable: boolean;
+  onOpenSheet(sheet: TicketSheet): void;
+}
+
+export default function TicketActions({ order, isStable, onOpenSheet }: TicketProps) {
+  const callNumber = useCall();
+  const { submitStep, isSubmitting, errorMessage } = useTicketStep(order);
+  const isOrderLive = isLive(order.status);
+  const next = getNextStep(order);
+  const getButtonProps = (label: string) => ({
+    label,
+    spokenLabel: `${label}, ${order.publicRef}`,
+    inert: !isStable,
+  });
+  const openSheet = (type: TicketSheet['type']) => onOpenSheet({ orderId: order.id, type });
+
+  return (
+    <View className="gap-1">
+      {isOrderLive && (
+        <View className="-mx-2 flex-row flex-wrap justify-between">
+          {!!order.phone && (
+            <Button
+              {...getButtonProps('Call')}
+              onPress={() => callNumber(order.phone)}
+              icon={Phone}
+              look="quiet"
+              size="small"
+            />
+          )}
+          {mayDelay(order.status) && (
+            <Button
+              {...getButtonProps('Running late')}
+              onPress={() => openSheet('late')}
+              look="quiet"
+              size="small"
+            />
+          )}
+          <Button
+            {...getButtonProps(order.status === 'placed' ? 'Reject' : 'Cancel')}
+            onPress={() => openSheet('reason')}
+            look="quietDanger"
+            size="small"
+          />
+        </View>
+      )}
+      <Button
+        {...getButtonProps(next.label)}
+        onPress={() => submitStep(next.step)}
+        look={isOrderLive ? 'primary' : 'secondary'}
+        size={isOrderLive ? 'large' : 'regular'}
+        busy={isSubmitting}
+      />
+      <FieldError message={errorMessage} />
+    </View>
+  );
+}

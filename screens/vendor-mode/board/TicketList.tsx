@@ -1,0 +1,75 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import type { Order } from '@trundle/shared/api/orders';
+import List from '../../../components/List';
+import Notice from '../../../components/Notice';
+import { useStableRowCount } from '../../../hooks/vendor-mode/useStableRowCount';
+import { LANES, type Lane, type Lanes } from '../../../utils/vendor-mode/lanes';
+import NotificationsBanner from '../../common/NotificationsBanner';
+import PausedBanner from '../PausedBanner';
+import { LANE_LABELS } from './laneLabels';
+import LateSheet from './LateSheet';
+import ReasonSheet from './ReasonSheet';
+import Ticket from './Ticket';
+import type { TicketSheet } from './TicketActions';
+
+interface Props {
+  lanes: Lanes;
+  lane: Lane;
+  isStale: boolean;
+}
+
+/** Lists the cancelled orders, then the orders in `lane`. */
+function TicketList({ lanes, lane, isStale }: Props) {
+  const list = useRef<FlashListRef<Order>>(null);
+  const [sheet, setSheet] = useState<TicketSheet>();
+  const [headerHeight, setHeaderHeight] = useState(0);
+
+  const orders = useMemo(() => [...lanes.cancelled, ...lanes[lane]], [lanes, lane]);
+  const sheetOrder = LANES.flatMap(each => lanes[each]).find(order => order.id === sheet?.orderId);
+  const OrderSheet = sheet?.type === 'late' ? LateSheet : ReasonSheet;
+
+  // A change to any of these shifts or uncovers every ticket, so they form the first row's key.
+  const layoutKey = [lane, isStale, headerHeight, sheetOrder?.id].join();
+  const ticketKeys = orders.map(order => order.id + order.updatedAt);
+  const stableTicketCount = useStableRowCount([layoutKey, ...ticketKeys]) - 1;
+
+  // Cancelled orders are listed first, so this also brings a new cancellation into view.
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [lane, lanes.cancelled.length]);
+
+  return (
+    <>
+      <List
+        ref={list}
+        data={orders}
+        keyExtractor={order => order.id}
+        renderItem={({ item, index }) => (
+          <Ticket order={item} isStable={index < stableTicketCount} onOpenSheet={setSheet} />
+        )}
+        ListHeaderComponent={
+          <View
+            className="gap-2 pb-2"
+            onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+          >
+            <NotificationsBanner detail="You won't hear new orders arrive." />
+            <PausedBanner />
+          </View>
+        }
+        ListEmptyComponent={
+          <Notice
+            icon={ConciergeBell}
+            title={LANE_LABELS[lane].empty}
+            hint={LANE_LABELS[lane].hint}
+          />
+        }
+      />
+      {sheetOrder && <OrderSheet order={sheetOrder} onClose={() => setSheet(undefined)} />}
+    </>
+  );
+}
+
+export default memo(TicketList);

@@ -1,0 +1,49 @@
+import type { OwnVendor } from '@trundle/shared/api/trader';
+import { toMs } from '@trundle/shared/londonTime';
+import Pending from '../../../components/Pending';
+import Screen from '../../../components/Screen';
+import { useKeepFresh } from '../../../hooks/useKeepFresh';
+import { useNow } from '../../../hooks/useNow';
+import { useLanes } from '../../../hooks/vendor-mode/useLanes';
+import { useOwnSessions } from '../../../hooks/vendor-mode/useOwnSessions';
+import { useBoardQuery } from '../../../store/vendor-mode/boardApi';
+import { useOwnMenuQuery } from '../../../store/vendor-mode/ownMenuApi';
+import { listSetupSteps } from '../../../utils/vendor-mode/setupSteps';
+import NotificationsBanner from '../../common/NotificationsBanner';
+import OfflineBanner from '../../common/OfflineBanner';
+import EditorRows from './EditorRows';
+import MainAction from './MainAction';
+import SetupChecklist from './SetupChecklist';
+import VendorSummaryCard from './VendorSummaryCard';
+
+export default function VendorDashboard({ vendor }: { vendor: OwnVendor }) {
+  const now = useNow();
+  const menuQuery = useOwnMenuQuery(undefined, { refetchOnMountOrArgChange: true });
+  const upcoming = useOwnSessions('upcoming');
+  const lanes = useLanes(useBoardQuery(undefined, { refetchOnMountOrArgChange: true }).currentData);
+
+  useKeepFresh(upcoming.query);
+
+  const menu = menuQuery.data;
+  const sessions = upcoming.sessions?.filter(session => toMs(session.endsAt) > now);
+  const steps = menu && sessions ? listSetupSteps({ vendor, menu, sessions }, now) : [];
+
+  return (
+    <Screen
+      title="Vendor mode"
+      footer={<MainAction steps={steps} orderCount={Object.values(lanes).flat().length} />}
+    >
+      <OfflineBanner detail="New orders can't reach you until you have signal." />
+      {menu && sessions ? (
+        <>
+          <VendorSummaryCard vendor={vendor} sessions={sessions} now={now} />
+          <SetupChecklist steps={steps} />
+          <NotificationsBanner detail="You won't hear new orders arrive." />
+          <EditorRows menu={menu} />
+        </>
+      ) : (
+        <Pending what="your stall" query={menu ? upcoming.query : menuQuery} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { useRef } from 'react';
+import { isDeclared } from '@trundle/shared/allergens';
+import type { Menu } from '@trundle/shared/api/menu';
+import { FIELDS } from '@trundle/shared/fields';
+import { itemsOf } from '@trundle/shared/menuRules';
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import FormField from '../../../components/forms/FormField';
+import Screen from '../../../components/Screen';
+import { useToast } from '../../../components/Toast';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useSubmit } from '../../../hooks/useSubmit';
+import { useSyncedForm } from '../../../hooks/vendor-mode/useSyncedForm';
+import { useSaveItem } from '../../../hooks/vendor-mode/useSaveItem';
+import type { StackParams } from '../../../navigation/types';
+import { createEmptyItem, copyItem, toItemDraft } from '../../../utils/vendor-mode/itemDraft';
+import { mergeItemEdits } from '../../../utils/vendor-mode/mergeItemEdits';
+import SaveButton from '../SaveButton';
+import FoodFields from './FoodFields';
+import GroupsEditor from './GroupsEditor';
+import RemoveDishButton from './RemoveDishButton';
+import SectionField from './SectionField';
+
+const CONFLICT_MESSAGE =
+  "This dish was changed on another phone. We've kept those changes and yours: check it and save again.";
+
+type Props = StackParams['ItemEditor'] & { menu: Menu; onAddAnother(sectionId: string): void };
+
+export default function ItemForm({ menu, itemId, sourceItemId, sectionId, onAddAnother }: Props) {
+  const toast = useToast();
+  const items = itemsOf(menu);
+  const item = items.find(each => each.id === itemId);
+  const sourceItem = items.find(each => each.id === sourceItemId);
+  const defaultValues = sourceItem
+    ? copyItem({ ...toItemDraft(sourceItem), name: `${sourceItem.name} (copy)` })
+    : createEmptyItem(sectionId ?? menu.sections.at(-1)?.id);
+  const form = useSyncedForm(defaultValues, item && toItemDraft(item), mergeItemEdits);
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
+  const saveItem = useSaveItem(menu, item);
+  const shouldAddAnother = useRef(false);
+
+  const submission = useSubmit(form, async draft => {
+    const savedSectionId = await saveItem(draft);
+    toast({
+      message: isDeclared(draft.allergens)
+        ? `${draft.name} saved`
+        : `${draft.name} saved as a draft, not on sale`,
+    });
+    if (shouldAddAnother.current) onAddAnother(savedSectionId);
+    else leaveScreen();
+  });
+
+  function submitForm({ addAnother }: { addAnother: boolean }) {
+    shouldAddAnother.current = addAnother;
+    return submission.submit();
+  }
+
+  const failure =
+    submission.failure?.code === 'conflict' ? { message: CONFLICT_MESSAGE } : submission.failure;
+
+  return (
+    <Screen
+      title={itemId ? 'Edit dish' : 'New dish'}
+      actions={item && <RemoveDishButton item={item} onRemoved={leaveScreen} />}
+      footer={
+        <SaveButton
+          busy={submission.busy}
+          failure={failure}
+          submit={() => submitForm({ addAnother: false })}
+        >
+          {!itemId && (
+            <Button
+              label="Save, add another"
+              look="secondary"
+              inert={submission.busy}
+              onPress={() => submitForm({ addAnother: true })}
+              className="grow"
+            />
+          )}
+        </SaveButton>
+      }
+    >
+      {!!itemId && !item && (
+        <Banner
+          tone="amber"
+          title="This dish has been removed"
+          detail="Saving puts it back on your menu."
+        />
+      )}
+      <FoodFields control={form.control} autoFocus={!itemId} />
+      <FormField
+        control={form.control}
+        name="description"
+        label="Description (optional)"
+        rule={FIELDS.description}
+        multiline
+      />
+      <SectionField control={form.control} sections={menu.sections} />
+      <GroupsEditor control={form.control} otherItems={items.filter(each => each !== item)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Button from '../../../components/Button';
+import IconButton from '../../../components/IconButton';
+import Pending from '../../../components/Pending';
+import Screen from '../../../components/Screen';
+import type { ScreenProps } from '../../../navigation/types';
+import { useOwnMenuQuery } from '../../../store/vendor-mode/ownMenuApi';
+import OwnMenuList from './OwnMenuList';
+import ReorderSheet from './ReorderSheet';
+import type { MenuTask } from './SectionHeading';
+import SectionSheet from './SectionSheet';
+
+export default function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor'>) {
+  const query = useOwnMenuQuery(undefined, { refetchOnMountOrArgChange: true });
+  const menu = query.data;
+  const [task, setTask] = useState<MenuTask>();
+  const TaskSheet = task?.kind === 'reorder' ? ReorderSheet : SectionSheet;
+
+  return (
+    <Screen
+      title="Menu"
+      scroll={false}
+      actions={
+        menu &&
+        menu.sections.length > 1 && (
+          <IconButton
+            icon={ArrowUpDown}
+            label="Reorder sections"
+            onPress={() => setTask({ kind: 'reorder' })}
+          />
+        )
+      }
+      footer={
+        menu && (
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              label="Add section"
+              look="secondary"
+              className="grow"
+              onPress={() => setTask({ kind: 'name' })}
+            />
+            <Button
+              label="Add dish"
+              icon={Plus}
+              className="grow"
+              onPress={() => navigation.navigate('ItemEditor')}
+            />
+          </View>
+        )
+      }
+    >
+      {menu ? (
+        <OwnMenuList menu={menu} onTask={setTask} />
+      ) : (
+        <Pending what="your menu" query={query} />
+      )}
+      {menu && task && (
+        <TaskSheet
+          menu={menu}
+          section={menu.sections.find(section => section.id === task.sectionId)}
+          onClose={() => setTask(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
+import { memo } from 'react';
+import type { Menu } from '@trundle/shared/api/menu';
+import List from '../../../components/List';
+import Notice from '../../../components/Notice';
+import OwnDishCard from './OwnDishCard';
+import SectionHeading, { type MenuTask } from './SectionHeading';
+
+function OwnMenuList({ menu, onTask }: { menu: Menu; onTask(task: MenuTask): void }) {
+  if (menu.sections.length === 0)
+    return (
+      <Notice
+        icon={UtensilsCrossed}
+        title="What's cooking?"
+        hint="Add your first dish, with its price and allergens."
+      />
+    );
+  return (
+    <List
+      data={menu.sections.flatMap(section => [section, ...section.items])}
+      keyExtractor={entry => entry.id}
+      getItemType={entry => ('items' in entry ? 'section' : 'dish')}
+      renderItem={({ item: entry }) =>
+        'items' in entry ? (
+          <SectionHeading section={entry} onTask={onTask} />
+        ) : (
+          <OwnDishCard item={entry} />
+        )
+      }
+    />
+  );
+}
+
+export default memo(OwnMenuList);
