@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { startBackend } from '../test/support/backend';
 import { createDatabaseIfMissing } from '../test/support/database';
+import { persistLedger } from './ledgerFile';
 import { startWebServer } from './webServer';
 
 const databaseUrl = process.env.DATABASE_URL || 'postgres://localhost:5432/trundle_dev';
@@ -24,7 +25,7 @@ async function openPort(setting: string, usual: number, address = '127.0.0.1') {
   }
 }
 
-async function start() {
+async function startDevEnvironment() {
   const port = await openPort('PORT', 3000, host);
   const webPort = await openPort('WEB_PORT', 8080);
   await createDatabaseIfMissing(databaseUrl).catch(error => {
@@ -35,23 +36,28 @@ async function start() {
 
   const corsOrigins = ['localhost', '127.0.0.1'].map(name => `http://${name}:${webPort}`);
   const backend = await startBackend({ databaseUrl, port, host, corsOrigins });
-  const web = startWebServer(backend, webPort);
+  persistLedger(backend.switch.ledger);
 
-  let stopping: Promise<void> | undefined;
-  const stop = (status: number) => (stopping ??= backend.stop().then(() => process.exit(status)));
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stop(0));
-  void backend.first.exited.then(() => stop(1));
+  let isStopping = false;
+  async function stopAndExit(exitCode: number) {
+    if (isStopping) return;
+    isStopping = true;
+    await backend.stop();
+    process.exit(exitCode);
+  }
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopAndExit(0));
+  backend.first.exited.then(() => stopAndExit(1));
 
-  await web.catch(async error => {
+  await startWebServer(backend, webPort).catch(async error => {
     console.error(error.message);
-    await stop(1);
+    await stopAndExit(1);
   });
   console.log(
     `Trundle is ready at ${corsOrigins[0]}, with its API at ${backend.url}. Ctrl-C stops it.`,
   );
 }
 
-start().catch(error => {
+startDevEnvironment().catch(error => {
   console.error(error.message);
   process.exit(1);
 });
