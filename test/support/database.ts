@@ -47,3 +47,10 @@ export async function createScratchDatabase() {
   await createDatabase(url);
   return { name, url, drop: () => administer(url, `DROP DATABASE ${name} WITH (FORCE)`) };
 }
+
+/** The URL of the database `name` on the server that DATABASE_URL names, created if missing. */
+export async function openNamedDatabase(name: string) {
+  const url = sibling(SERVER_URL, name);
+  await createDatabaseIfMissing(url);
+  return url;
+}
