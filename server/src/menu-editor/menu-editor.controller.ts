@@ -18,7 +18,7 @@ export class MenuEditorController {
 
   @Get()
   read(@OwnVendorId() vendorId: string): Promise<Menu> {
-    return this.menus.whole(vendorId);
+    return this.menus.getFullMenu(vendorId);
   }
 
   @Post('confirm-allergens')

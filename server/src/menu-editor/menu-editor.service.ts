@@ -18,9 +18,9 @@ export class MenuEditorService {
   /** Every edit goes through here. `change` gets the menu as it stands, and `followUp` the result. */
   edit(vendorId: string, change: Step, followUp?: Step): Promise<Menu> {
     return editVendor(this.db, vendorId, async tx => {
-      await change(tx, await this.menus.whole(vendorId, tx));
+      await change(tx, await this.menus.getFullMenu(vendorId, tx));
       await tx.manager.update(VendorEntity, vendorId, { menuVersion: randomUUID() });
-      const edited = await this.menus.whole(vendorId, tx);
+      const edited = await this.menus.getFullMenu(vendorId, tx);
       await followUp?.(tx, edited);
       return edited;
     });

@@ -20,7 +20,7 @@ export class AllergenChartService {
 
   async page(vendorId: string): Promise<string> {
     const { vendor, now } = await this.vendors.detail(vendorId);
-    const menu = customerMenu(await this.menus.whole(vendorId));
+    const menu = customerMenu(await this.menus.getFullMenu(vendorId));
     return renderAllergenChart({
       vendor,
       phone: formatPhone(vendor.phone),

@@ -1,11 +1,13 @@
-import { isoTime, jsonList, jsonObject } from '../database/json.sql';
+import { isoTime, jsonList, buildJsonObject } from '../database/json.sql';
 
 const OPTIONS = jsonList(
-  jsonObject('mo', ['id', 'name', 'pricePence', 'allergens', 'soldOut']),
+  buildJsonObject('mo', ['id', 'name', 'pricePence', 'allergens', 'soldOut']),
   'FROM menu_options mo WHERE mo.group_id = og.id ORDER BY mo.sort',
 );
 
-const GROUP = jsonObject('og', ['id', 'name', 'minChoices', 'maxChoices'], { options: OPTIONS });
+const GROUP = buildJsonObject('og', ['id', 'name', 'minChoices', 'maxChoices'], {
+  options: OPTIONS,
+});
 
 const ITEM_KEYS = [
   'id',
@@ -20,7 +22,7 @@ const ITEM_KEYS = [
 ];
 
 export const menuItemJson = (item: string) =>
-  jsonObject(item, ITEM_KEYS, {
+  buildJsonObject(item, ITEM_KEYS, {
     groups: jsonList(GROUP, `FROM option_groups og WHERE og.item_id = ${item}.id ORDER BY og.sort`),
   });
 
@@ -31,7 +33,7 @@ export const menuItemsJson = (vendorId: string, ids: string) =>
     `FROM menu_items mi WHERE mi.id = ANY(${ids}) AND mi.vendor_id = ${vendorId}`,
   );
 
-const SECTION = jsonObject('ms', ['id', 'title'], {
+const SECTION = buildJsonObject('ms', ['id', 'title'], {
   items: jsonList(
     menuItemJson('mi'),
     'FROM menu_items mi WHERE mi.section_id = ms.id ORDER BY mi.sort',
@@ -40,7 +42,7 @@ const SECTION = jsonObject('ms', ['id', 'title'], {
 
 /** The whole Menu, undeclared drafts included. */
 export const menuJson = (vendor: string) =>
-  jsonObject(vendor, [], {
+  buildJsonObject(vendor, [], {
     vendorId: `${vendor}.id`,
     sections: jsonList(
       SECTION,

@@ -16,7 +16,7 @@ export class MenusController {
   @Get('menu')
   @Header('Content-Type', 'application/json; charset=utf-8')
   menu(@IdParam() id: string): Promise<string> {
-    return this.menus.customerJson(id);
+    return this.menus.getCustomerMenuJson(id);
   }
 
   @Get('allergen-chart')

@@ -2,55 +2,58 @@ import { Injectable } from '@nestjs/common';
 import type { Menu } from '@trundle/shared/api/menu';
 import { customerMenu } from '@trundle/shared/menuRules';
 import { MESSAGES } from '@trundle/shared/messages';
-import { LRUCache } from 'lru-cache';
 import { notFound } from '../common/api-error';
 import { Database, type Sql } from '../database/database.service';
 import { menuJson } from './menu.sql';
 
-// Changes whenever the menu does: edits renew the version, and orders change the portions.
-const STAMP = `v.menu_version || ARRAY(
-  SELECT portions_left FROM menu_items WHERE vendor_id = v.id AND portions_left IS NOT NULL ORDER BY id
-)::text AS stamp`;
+/** Increment when the customer's menu JSON changes shape, so that older cache rows stop matching. */
+const CACHE_FORMAT_VERSION = 1;
 
-const STAMP_ONLY = { name: 'menu-stamp', text: `SELECT ${STAMP} FROM vendors v WHERE v.id = $1` };
+// Changes whenever the menu does: an edit replaces menu_version, and an order changes portions_left.
+const CACHE_KEY = `concat(${CACHE_FORMAT_VERSION}, v.menu_version, ARRAY(
+  SELECT portions_left FROM menu_items WHERE vendor_id = v.id AND portions_left IS NOT NULL ORDER BY id))`;
 
-const STAMPED_MENU = {
-  name: 'menu',
-  text: `SELECT ${STAMP}, ${menuJson('v')} AS menu FROM vendors v WHERE v.id = $1`,
+const SELECT_MENU = {
+  name: 'select-menu',
+  text: `SELECT ${CACHE_KEY} AS "cacheKey", ${menuJson('v')} AS menu FROM vendors v WHERE v.id = $1`,
 };
 
-const CACHE_CHARACTERS = 8_000_000;
+const SELECT_CACHED_MENU = {
+  name: 'select-cached-menu',
+  text: `SELECT menu_json AS json FROM vendors v JOIN menu_cache ON vendor_id = v.id
+         WHERE v.id = $1 AND cache_key = ${CACHE_KEY}`,
+};
+
+const UPSERT_CACHED_MENU = {
+  name: 'upsert-cached-menu',
+  text: `INSERT INTO menu_cache (vendor_id, cache_key, menu_json) VALUES ($1, $2, $3)
+         ON CONFLICT (vendor_id) DO UPDATE SET cache_key = $2, menu_json = $3
+         WHERE menu_cache.cache_key <> $2`,
+};
 
 @Injectable()
 export class MenusService {
-  private readonly cache = new LRUCache<string, { stamp: string; json: string }>({
-    maxSize: CACHE_CHARACTERS,
-    sizeCalculation: ({ json }) => json.length,
-  });
-
   constructor(private readonly db: Database) {}
 
   /** The trader's view, undeclared drafts included. */
-  async whole(vendorId: string, sql: Sql = this.db): Promise<Menu> {
-    return (await this.read(sql, vendorId)).menu;
+  async getFullMenu(vendorId: string, sql: Sql = this.db): Promise<Menu> {
+    return (await this.selectMenu(sql, vendorId)).menu;
   }
 
-  /** The customer's view as JSON. A kept copy is used only once the database has vouched for it. */
-  async customerJson(vendorId: string): Promise<string> {
-    const kept = this.cache.get(vendorId);
-    if (kept) {
-      const [current] = await this.db.rows<{ stamp: string }>(STAMP_ONLY, [vendorId]);
-      if (current?.stamp === kept.stamp) return kept.json;
-    }
-    const { stamp, menu } = await this.read(this.db, vendorId);
+  /** The customer's view, serialised. A cached copy is used only while its cache key is current. */
+  async getCustomerMenuJson(vendorId: string): Promise<string> {
+    const [cached] = await this.db.rows<{ json: string }>(SELECT_CACHED_MENU, [vendorId]);
+    if (cached) return cached.json;
+
+    const { cacheKey, menu } = await this.selectMenu(this.db, vendorId);
     const json = JSON.stringify(customerMenu(menu));
-    this.cache.set(vendorId, { stamp, json });
+    await this.db.rows(UPSERT_CACHED_MENU, [vendorId, cacheKey, json]);
     return json;
   }
 
-  private async read(sql: Sql, vendorId: string) {
-    const [found] = await sql.rows<{ stamp: string; menu: Menu }>(STAMPED_MENU, [vendorId]);
-    if (!found) throw notFound(MESSAGES.vendorNotFound);
-    return found;
+  private async selectMenu(sql: Sql, vendorId: string) {
+    const [row] = await sql.rows<{ cacheKey: string; menu: Menu }>(SELECT_MENU, [vendorId]);
+    if (!row) throw notFound(MESSAGES.vendorNotFound);
+    return row;
   }
 }

@@ -49,7 +49,14 @@ export class Menus1800000002200 extends SqlMigration {
       sort integer NOT NULL
     );
     CREATE INDEX menu_options_by_group ON menu_options (group_id);
+
+    -- Unlogged, because any row can be rebuilt from the tables above.
+    CREATE UNLOGGED TABLE menu_cache (
+      vendor_id uuid PRIMARY KEY,
+      cache_key text NOT NULL,
+      menu_json text NOT NULL
+    );
   `;
 
-  revert = 'DROP TABLE menu_options, option_groups, menu_items, menu_sections';
+  revert = 'DROP TABLE menu_cache, menu_options, option_groups, menu_items, menu_sections';
 }

@@ -1,6 +1,6 @@
 import type { Order } from '@trundle/shared/api/orders';
 import { LIVE_STATUSES } from '@trundle/shared/orderStatus';
-import { isoTime, jsonList, jsonObject } from '../database/json.sql';
+import { isoTime, jsonList, buildJsonObject } from '../database/json.sql';
 import { sessionJson } from '../sessions/session.sql';
 import { BOOKKEEPING, customerOf, type Person } from './order-record';
 
@@ -27,7 +27,7 @@ const STORED = [
 ] as const;
 
 const COMPUTED: Record<Exclude<keyof Order, (typeof STORED)[number]>, string> = {
-  vendor: jsonObject('v', ['id', 'name', 'phone', 'cuisines']),
+  vendor: buildJsonObject('v', ['id', 'name', 'phone', 'cuisines']),
   session: sessionJson('s'),
   sessionMovedAt: isoTime('o.session_moved_at'),
   readyAt: isoTime('o.ready_at'),
@@ -41,7 +41,7 @@ const COMPUTED: Record<Exclude<keyof Order, (typeof STORED)[number]>, string> = 
 export const ORDER_KEYS = new Set([...STORED, ...Object.keys(COMPUTED)]);
 
 const FOLLOWERS = jsonList(
-  jsonObject('follower', ['userId', 'deviceHash']),
+  buildJsonObject('follower', ['userId', 'deviceHash']),
   `FROM (SELECT o.user_id, CASE WHEN o.user_id IS NULL THEN o.device_hash END AS device_hash
          UNION ALL SELECT user_id, device_hash FROM order_grants WHERE order_id = o.id) follower`,
 );
@@ -52,11 +52,11 @@ const selecting = (json: string) => (where: string) =>
    WHERE ${where}`;
 
 /** Rows of `{ order: Order }`. */
-export const selectOrders = selecting(jsonObject('o', STORED, COMPUTED));
+export const selectOrders = selecting(buildJsonObject('o', STORED, COMPUTED));
 
 /** Rows of `{ order: OrderRecord }`. */
 export const selectRecords = selecting(
-  jsonObject('o', [...STORED, ...BOOKKEEPING], {
+  buildJsonObject('o', [...STORED, ...BOOKKEEPING], {
     ...COMPUTED,
     followers: FOLLOWERS,
     traderId: 'v.owner_user_id',

@@ -1,7 +1,7 @@
-import { isoTime, jsonObject } from '../database/json.sql';
+import { isoTime, buildJsonObject } from '../database/json.sql';
 
 export const pushMessageJson = (message: string) =>
-  jsonObject(message, ['id', 'kind', 'title', 'body', 'target'], {
+  buildJsonObject(message, ['id', 'kind', 'title', 'body', 'target'], {
     createdAt: isoTime(`${message}.created_at`),
   });
 

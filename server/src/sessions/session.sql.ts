@@ -1,9 +1,9 @@
 import { LIMITS } from '@trundle/shared/limits';
-import { isoTime, jsonList, jsonObject } from '../database/json.sql';
+import { isoTime, jsonList, buildJsonObject } from '../database/json.sql';
 
 /** A TradingSession. A cancelled one reads as not accepting orders. */
 export const sessionJson = (session: string) =>
-  jsonObject(session, ['id', 'vendorId', 'placeLabel', 'postcode', 'lat', 'lng'], {
+  buildJsonObject(session, ['id', 'vendorId', 'placeLabel', 'postcode', 'lat', 'lng'], {
     startsAt: isoTime(`${session}.starts_at`),
     endsAt: isoTime(`${session}.ends_at`),
     acceptingOrders: `${session}.accepting_orders AND ${session}.cancelled_at IS NULL`,

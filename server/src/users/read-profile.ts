@@ -1,10 +1,10 @@
 import type { Profile } from '@trundle/shared/api/account';
 import { unauthorised } from '../common/api-error';
 import type { Sql } from '../database/database.service';
-import { jsonObject } from '../database/json.sql';
+import { buildJsonObject } from '../database/json.sql';
 
 const PROFILE = `
-  SELECT ${jsonObject(
+  SELECT ${buildJsonObject(
     'u',
     ['id', 'email', 'name', 'phone', 'defaultAddress', 'nearbyAlerts', 'alertRadiusKm'],
     { vendorId: '(SELECT id FROM vendors WHERE owner_user_id = u.id)' },

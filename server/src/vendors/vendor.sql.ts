@@ -1,5 +1,5 @@
 import type { Vendor, VendorSummary } from '@trundle/shared/api/vendors';
-import { isoTime, jsonObject } from '../database/json.sql';
+import { isoTime, buildJsonObject } from '../database/json.sql';
 
 const SUMMARY_KEYS: (keyof VendorSummary)[] = [
   'id',
@@ -23,7 +23,7 @@ const VENDOR_KEYS: (keyof Vendor)[] = [
 ];
 
 const projection = (keys: string[]) => (vendor: string) =>
-  jsonObject(vendor, keys, { pausedUntil: isoTime(`${vendor}.paused_until`) });
+  buildJsonObject(vendor, keys, { pausedUntil: isoTime(`${vendor}.paused_until`) });
 
 export const vendorJson = projection(VENDOR_KEYS);
 
