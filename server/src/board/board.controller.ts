@@ -4,6 +4,7 @@ import type { Reply } from '@trundle/shared/api/routes';
 import { Access } from '../access/access.decorator';
 import { PageQueryDto } from '../common/common.dto';
 import { IdParam } from '../common/id-param.decorator';
+import { SerialisedJson } from '../common/serialised-json';
 import { OwnVendorId } from '../vendors/own-vendor.decorator';
 import { BoardService } from './board.service';
 import { DelayDto, StatusMoveDto } from './dto/board.dto';
@@ -18,8 +19,9 @@ export class BoardController {
   ) {}
 
   @Get('board')
-  board(@OwnVendorId() vendorId: string): Promise<Reply<'GET /v1/trader/board'>> {
-    return this.boards.board(vendorId);
+  @SerialisedJson()
+  getBoard(@OwnVendorId() vendorId: string): Promise<string> {
+    return this.boards.getBoardJson(vendorId);
   }
 
   @Get('sessions/:id/orders')

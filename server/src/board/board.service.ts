@@ -3,14 +3,19 @@ import type { Board } from '@trundle/shared/api/board';
 import { notFound } from '../common/api-error';
 import { PAGE_FETCH } from '../common/cursor';
 import { Database } from '../database/database.service';
+import { selectJsonText } from '../database/json.sql';
 import { orderPage, pageStart } from '../orders/order-pages';
 import { readOrders } from '../orders/order-store';
 import { selectOrders, WAS_PLACED } from '../orders/order.sql';
 import { TradingSessionEntity } from '../sessions/entities/trading-session.entity';
 
-const BOARD = {
-  name: 'board',
-  text: selectOrders('o.vendor_id = $1 AND o.on_board ORDER BY o.ready_at, o.placed_at, o.id'),
+const BOARD_ORDERS = selectOrders(
+  'o.vendor_id = $1 AND o.on_board ORDER BY o.ready_at, o.placed_at, o.id',
+);
+
+const SELECT_BOARD = {
+  name: 'select-board',
+  text: selectJsonText<Board>({ orders: `ARRAY(${BOARD_ORDERS})`, now: '$2::text' }),
 };
 
 const OF_SESSION = {
@@ -23,8 +28,8 @@ const OF_SESSION = {
 export class BoardService {
   constructor(private readonly db: Database) {}
 
-  async board(vendorId: string): Promise<Board> {
-    return { orders: await readOrders(this.db, BOARD, [vendorId]), now: new Date().toISOString() };
+  getBoardJson(vendorId: string): Promise<string> {
+    return this.db.queryJsonText(SELECT_BOARD, [vendorId, new Date().toISOString()]);
   }
 
   async sessionOrders(vendorId: string, id: string, cursor?: string) {

@@ -34,6 +34,13 @@ export class Database implements Sql {
     return this.withRunner(runner => rowsOn(runner, statement, values));
   }
 
+  /** Runs a statement that was built with `selectJsonText`. */
+  async queryJsonText(statement: Statement, values: unknown[]): Promise<string> {
+    const [row] = await this.rows<{ json: string }>(statement, values);
+    if (!row) throw new TypeError('Expected statement to return one row, got none');
+    return row.json;
+  }
+
   async transaction<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
     const hooks: (() => void)[] = [];
     const result = await this.withRunner(runner =>

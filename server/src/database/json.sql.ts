@@ -22,3 +22,7 @@ export function buildJsonObject(
 /** An array with `element` for each row of `source`, which starts at FROM. */
 export const jsonList = (element: string, source: string) =>
   `array_to_json(ARRAY(SELECT ${element} ${source}))`;
+
+/** A statement for `Database.queryJsonText`, with one SQL expression for each key of `Reply`. */
+export const selectJsonText = <Reply>(expressions: Record<keyof Reply, string>) =>
+  `SELECT ${buildJsonObject('', [], expressions)}::text AS json`;

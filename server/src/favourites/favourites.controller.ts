@@ -2,6 +2,7 @@ import { Body, Controller, Delete, Get, Put } from '@nestjs/common';
 import { Access } from '../access/access.decorator';
 import { UserId } from '../access/caller';
 import { IdParam } from '../common/id-param.decorator';
+import { SerialisedJson } from '../common/serialised-json';
 import { FavouriteEditDto } from './dto/favourite-edit.dto';
 import { FavouritesService } from './favourites.service';
 
@@ -11,8 +12,9 @@ export class FavouritesController {
   constructor(private readonly favourites: FavouritesService) {}
 
   @Get()
-  list(@UserId() userId: string) {
-    return this.favourites.list(userId);
+  @SerialisedJson()
+  listFavourites(@UserId() userId: string) {
+    return this.favourites.getListJson(userId);
   }
 
   @Put(':id')

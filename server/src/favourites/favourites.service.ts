@@ -4,6 +4,7 @@ import { LIMITS } from '@trundle/shared/limits';
 import { MESSAGES } from '@trundle/shared/messages';
 import { ApiError, notFound } from '../common/api-error';
 import { Database } from '../database/database.service';
+import { isoTime, jsonList, selectJsonText } from '../database/json.sql';
 import { listedSessionsJson } from '../sessions/session.sql';
 import { lockUser } from '../users/lock-user';
 import { vendorSummaryJson } from '../vendors/vendor.sql';
@@ -20,6 +21,14 @@ const SELECT = `
   ) latest USING (vendor_id)
   WHERE f.user_id = $1`;
 
+const SELECT_LIST = {
+  name: 'select-favourites',
+  text: selectJsonText<FavouriteList>({
+    favourites: jsonList('favourite', `FROM (${SELECT} ORDER BY v.search_key, v.id) favourite`),
+    now: isoTime('$2::timestamptz'),
+  }),
+};
+
 const SAVE = `
   INSERT INTO favourites AS f (user_id, vendor_id, muted)
   SELECT $1, id, coalesce($3, false) FROM vendors WHERE id = $2
@@ -31,10 +40,8 @@ const FULL = `You can keep ${LIMITS.favourites} favourites. Remove one to make r
 export class FavouritesService {
   constructor(private readonly db: Database) {}
 
-  async list(userId: string): Promise<FavouriteList> {
-    const now = new Date().toISOString();
-    const byName = `${SELECT} ORDER BY v.search_key, v.id`;
-    return { now, favourites: await this.db.rows(byName, [userId, now]) };
+  getListJson(userId: string): Promise<string> {
+    return this.db.queryJsonText(SELECT_LIST, [userId, new Date()]);
   }
 
   save(userId: string, vendorId: string, { muted }: FavouriteEdit): Promise<Favourite> {

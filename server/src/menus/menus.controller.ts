@@ -2,6 +2,7 @@ import { Controller, Get, Header, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { Access } from '../access/access.decorator';
 import { IdParam } from '../common/id-param.decorator';
+import { SerialisedJson } from '../common/serialised-json';
 import { AllergenChartService } from './allergen-chart.service';
 import { MenusService } from './menus.service';
 
@@ -14,8 +15,8 @@ export class MenusController {
   ) {}
 
   @Get('menu')
-  @Header('Content-Type', 'application/json; charset=utf-8')
-  menu(@IdParam() id: string): Promise<string> {
+  @SerialisedJson()
+  getMenu(@IdParam() id: string): Promise<string> {
     return this.menus.getCustomerMenuJson(id);
   }
 
