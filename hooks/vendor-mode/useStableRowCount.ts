@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /** Longer than a double-tap interval and a typical reaction time. */
 const STABLE_AFTER_MS = 500;
@@ -9,13 +9,12 @@ const STABLE_AFTER_MS = 500;
  */
 export function useStableRowCount(rowKeys: string[]): number {
   const [stableKeys, setStableKeys] = useState<string[]>([]);
-  const markAllStable = useEffectEvent(() => setStableKeys(rowKeys));
-  const joinedKeys = rowKeys.join();
+  const serialisedKeys = JSON.stringify(rowKeys);
 
   useEffect(() => {
-    const timer = setTimeout(() => markAllStable(), STABLE_AFTER_MS);
+    const timer = setTimeout(() => setStableKeys(JSON.parse(serialisedKeys)), STABLE_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [joinedKeys]);
+  }, [serialisedKeys]);
 
   const firstChangedIndex = stableKeys.findIndex((key, index) => key !== rowKeys[index]);
   if (firstChangedIndex < 0) return stableKeys.length;

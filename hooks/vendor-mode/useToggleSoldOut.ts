@@ -1,23 +1,29 @@
 import { useCallback } from 'react';
 import type { MenuItem, MenuOption } from '@trundle/shared/api/menu';
 import { useToast } from '../../components/Toast';
+import { asFailure } from '../../services/http';
 import { findMatchingOptions, useSetStockMutation } from '../../store/vendor-mode/ownMenuApi';
 import { countOf } from '../../utils/countOf';
 import { useAppDispatch } from '../useStore';
-import { useTryMutation } from './useTryMutation';
 
-/** Toggles `soldOut` on a dish or option, and offers the same for matching options on other dishes. */
+/** Toggles `soldOut` on a dish or option, and offers the same for matching options elsewhere. */
 export function useToggleSoldOut() {
-  const [setStock] = useSetStockMutation();
+  // No mutation state is selected, so a request does not re-render the caller's list.
+  const [setStock] = useSetStockMutation({ selectFromResult: () => ({}) });
   const dispatch = useAppDispatch();
-  const tryMutation = useTryMutation();
   const toast = useToast();
 
   return useCallback(
     (part: MenuItem | MenuOption) => {
       const resource = 'groups' in part ? 'items' : 'options';
-      const updateStock = ({ id }: { id: string }) =>
-        tryMutation(setStock({ resource, id, body: { soldOut: !part.soldOut } }));
+
+      async function updateStock({ id }: { id: string }) {
+        const { error } = await setStock({ resource, id, body: { soldOut: !part.soldOut } });
+        if (!error) return;
+        const state = part.soldOut ? 'sold out' : 'on sale';
+        toast({ message: `${part.name} is still ${state}. ${asFailure(error).message}` });
+      }
+
       updateStock(part);
       if (resource === 'items') return;
 
@@ -31,6 +37,6 @@ export function useToggleSoldOut() {
         },
       });
     },
-    [tryMutation, dispatch, setStock, toast],
+    [dispatch, setStock, toast],
   );
 }

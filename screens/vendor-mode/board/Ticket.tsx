@@ -11,7 +11,11 @@ import TicketActions, { type TicketProps } from './TicketActions';
 import TicketBody from './TicketBody';
 import TicketHeader from './TicketHeader';
 
-function Ticket(props: TicketProps) {
+interface Props extends TicketProps {
+  showPitch: boolean;
+}
+
+function Ticket({ showPitch, ...props }: Props) {
   const { order } = props;
   const isOrderLive = isLive(order.status);
   const areLinesHidden = order.status === 'accepted' && awaitsAllergyCheck(order);
@@ -19,7 +23,7 @@ function Ticket(props: TicketProps) {
     <Card flush role="article" aria-label={`Order ${order.publicRef}`}>
       {isOrderLive ? <AllergyBanner order={order} /> : <CancelledBanner order={order} />}
       <View className="gap-2 p-4">
-        <TicketHeader order={order} />
+        <TicketHeader order={order} showPitch={showPitch} />
         {!isOrderLive && (
           <Text tone="muted" className="line-through">
             {formatOrderLines(order)}

@@ -15,23 +15,19 @@ const FULFILMENT_BADGES = {
   delivery: { label: 'Delivery', icon: Bike, tone: 'slate' },
 } as const;
 
-export default function TicketHeader({ order }: { order: Order }) {
+export default function TicketHeader({ order, showPitch }: { order: Order; showPitch: boolean }) {
   const day = formatDay(order.readyAt, useNow());
   const dueLabel = order.fulfilment === 'delivery' ? 'Leaves' : 'Ready';
-  const summaryParts = [
-    getCustomerLabel(order),
-    formatPence(order.totalPence),
-    order.session.placeLabel,
-  ];
+  const summaryParts = [getCustomerLabel(order), formatPence(order.totalPence)];
+  if (showPitch) summaryParts.push(order.session.placeLabel);
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text role="heading" aria-level={2} variant="title">
           {order.publicRef}
         </Text>
-        <Text variant="heading">
-          <Text variant="small">{dueLabel} </Text>
-          {formatTime(order.readyAt)}
+        <Text variant="strong">
+          {dueLabel} {formatTime(order.readyAt)}
         </Text>
       </View>
       <Text variant="label" tone="body">

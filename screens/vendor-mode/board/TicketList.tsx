@@ -28,7 +28,9 @@ function TicketList({ lanes, lane, isStale }: Props) {
   const [headerHeight, setHeaderHeight] = useState(0);
 
   const orders = useMemo(() => [...lanes.cancelled, ...lanes[lane]], [lanes, lane]);
-  const sheetOrder = LANES.flatMap(each => lanes[each]).find(order => order.id === sheet?.orderId);
+  const liveOrders = LANES.flatMap(each => lanes[each]);
+  const hasSeveralPitches = new Set(liveOrders.map(order => order.session.placeLabel)).size > 1;
+  const sheetOrder = liveOrders.find(order => order.id === sheet?.orderId);
   const OrderSheet = sheet?.type === 'late' ? LateSheet : ReasonSheet;
 
   // A change to any of these shifts or uncovers every ticket, so they form the first row's key.
@@ -48,7 +50,12 @@ function TicketList({ lanes, lane, isStale }: Props) {
         data={orders}
         keyExtractor={order => order.id}
         renderItem={({ item, index }) => (
-          <Ticket order={item} isStable={index < stableTicketCount} onOpenSheet={setSheet} />
+          <Ticket
+            order={item}
+            showPitch={hasSeveralPitches}
+            isStable={index < stableTicketCount}
+            onOpenSheet={setSheet}
+          />
         )}
         ListHeaderComponent={
           <View

@@ -1,25 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import Button from '../../../components/Button';
+import { useBoardOrderCount } from '../../../hooks/vendor-mode/useBoardOrderCount';
 import type { SetupStep } from '../../../utils/vendor-mode/setupSteps';
+import BoardButton from '../BoardButton';
 
-/** Opens the first incomplete setup step, or the board if there is none or `orderCount` > 0. */
-export default function MainAction({
-  steps,
-  orderCount,
-}: {
-  steps: SetupStep[];
-  orderCount: number;
-}) {
+/** Opens the first incomplete setup step, or the board if setup is complete or it has orders. */
+export default function MainAction({ steps }: { steps: SetupStep[] }) {
   const { navigate } = useNavigation();
+  const orderCount = useBoardOrderCount();
   const task = steps.find(step => step.task)?.task;
-  if (task && orderCount === 0)
-    return <Button label={task.label} onPress={() => navigate(task.screen)} />;
-  return (
-    <Button
-      label={orderCount > 0 ? `Live orders (${orderCount})` : 'Live orders'}
-      icon={ConciergeBell}
-      onPress={() => navigate('Board')}
-    />
-  );
+  if (!task || orderCount > 0) return <BoardButton />;
+  return <Button label={task.label} onPress={() => navigate(task.screen)} />;
 }

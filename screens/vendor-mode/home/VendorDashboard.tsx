@@ -4,13 +4,12 @@ import Pending from '../../../components/Pending';
 import Screen from '../../../components/Screen';
 import { useKeepFresh } from '../../../hooks/useKeepFresh';
 import { useNow } from '../../../hooks/useNow';
-import { useLanes } from '../../../hooks/vendor-mode/useLanes';
 import { useOwnSessions } from '../../../hooks/vendor-mode/useOwnSessions';
-import { useBoardQuery } from '../../../store/vendor-mode/boardApi';
 import { useOwnMenuQuery } from '../../../store/vendor-mode/ownMenuApi';
 import { listSetupSteps } from '../../../utils/vendor-mode/setupSteps';
 import NotificationsBanner from '../../common/NotificationsBanner';
 import OfflineBanner from '../../common/OfflineBanner';
+import PausedBanner from '../PausedBanner';
 import EditorRows from './EditorRows';
 import MainAction from './MainAction';
 import SetupChecklist from './SetupChecklist';
@@ -20,8 +19,6 @@ export default function VendorDashboard({ vendor }: { vendor: OwnVendor }) {
   const now = useNow();
   const menuQuery = useOwnMenuQuery(undefined, { refetchOnMountOrArgChange: true });
   const upcoming = useOwnSessions('upcoming');
-  const lanes = useLanes(useBoardQuery(undefined, { refetchOnMountOrArgChange: true }).currentData);
-
   useKeepFresh(upcoming.query);
 
   const menu = menuQuery.data;
@@ -29,14 +26,12 @@ export default function VendorDashboard({ vendor }: { vendor: OwnVendor }) {
   const steps = menu && sessions ? listSetupSteps({ vendor, menu, sessions }, now) : [];
 
   return (
-    <Screen
-      title="Vendor mode"
-      footer={<MainAction steps={steps} orderCount={Object.values(lanes).flat().length} />}
-    >
+    <Screen title="Vendor mode" footer={<MainAction steps={steps} />}>
       <OfflineBanner detail="New orders can't reach you until you have signal." />
       {menu && sessions ? (
         <>
           <VendorSummaryCard vendor={vendor} sessions={sessions} now={now} />
+          <PausedBanner />
           <SetupChecklist steps={steps} />
           <NotificationsBanner detail="You won't hear new orders arrive." />
           <EditorRows menu={menu} />

@@ -1,17 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import Awning from '../../../components/Awning';
+import Button from '../../../components/Button';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { colours } from '../../../theme/colours';
 import { listSetupSteps } from '../../../utils/vendor-mode/setupSteps';
-import MainAction from './MainAction';
 import SetupChecklist from './SetupChecklist';
 
 export default function VendorOnboarding() {
+  const { navigate } = useNavigation();
   const steps = listSetupSteps({}, useNow());
   return (
-    <Screen title="Vendor mode" footer={<MainAction steps={steps} orderCount={0} />}>
+    <Screen
+      title="Vendor mode"
+      footer={<Button label="Create your profile" onPress={() => navigate('VendorProfile')} />}
+    >
       <View className="overflow-hidden rounded-card bg-bottle">
         <Awning stripes={11} height={36} paint={colours.saffron} ground={colours.card} />
         <View className="gap-2 p-5">

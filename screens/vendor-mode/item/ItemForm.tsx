@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { isDeclared } from '@trundle/shared/allergens';
 import type { Menu } from '@trundle/shared/api/menu';
 import { FIELDS } from '@trundle/shared/fields';
@@ -9,7 +8,7 @@ import FormField from '../../../components/forms/FormField';
 import Screen from '../../../components/Screen';
 import { useToast } from '../../../components/Toast';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { useSubmit } from '../../../hooks/useSubmit';
+import { useRepeatableSubmit } from '../../../hooks/vendor-mode/useRepeatableSubmit';
 import { useSyncedForm } from '../../../hooks/vendor-mode/useSyncedForm';
 import { useSaveItem } from '../../../hooks/vendor-mode/useSaveItem';
 import type { StackParams } from '../../../navigation/types';
@@ -37,24 +36,18 @@ export default function ItemForm({ menu, itemId, sourceItemId, sectionId, onAddA
   const form = useSyncedForm(defaultValues, item && toItemDraft(item), mergeItemEdits);
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
   const saveItem = useSaveItem(menu, item);
-  const shouldAddAnother = useRef(false);
-
-  const submission = useSubmit(form, async draft => {
+  const submission = useRepeatableSubmit(form, async (draft, addAnother) => {
     const savedSectionId = await saveItem(draft);
     toast({
       message: isDeclared(draft.allergens)
         ? `${draft.name} saved`
         : `${draft.name} saved as a draft, not on sale`,
     });
-    if (shouldAddAnother.current) onAddAnother(savedSectionId);
+    if (addAnother) onAddAnother(savedSectionId);
     else leaveScreen();
   });
 
-  function submitForm({ addAnother }: { addAnother: boolean }) {
-    shouldAddAnother.current = addAnother;
-    return submission.submit();
-  }
-
+  const limitsError = form.formState.errors.groups?.find?.(group => group?.maxChoices)?.maxChoices;
   const failure =
     submission.failure?.code === 'conflict' ? { message: CONFLICT_MESSAGE } : submission.failure;
 
@@ -65,15 +58,15 @@ export default function ItemForm({ menu, itemId, sourceItemId, sectionId, onAddA
       footer={
         <SaveButton
           busy={submission.busy}
-          failure={failure}
-          submit={() => submitForm({ addAnother: false })}
+          failure={limitsError ?? failure}
+          submit={submission.submit}
         >
           {!itemId && (
             <Button
               label="Save, add another"
               look="secondary"
               inert={submission.busy}
-              onPress={() => submitForm({ addAnother: true })}
+              onPress={submission.submitAndAddAnother}
               className="grow"
             />
           )}

@@ -1,10 +1,5 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import { useCallback } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
-import IconButton from '../../../components/IconButton';
-import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Sheet from '../../../components/Sheet';
 import { useSubmit } from '../../../hooks/useSubmit';
@@ -13,21 +8,29 @@ import {
   useArrangeSectionsMutation,
 } from '../../../store/vendor-mode/ownMenuApi';
 import SaveButton from '../SaveButton';
+import ReorderRow, { type Move } from './ReorderRow';
 import type { SectionSheetProps } from './SectionSheet';
+
+function applyMove(ids: string[], { id, direction }: Move) {
+  const index = ids.indexOf(id);
+  if (index < 0) return ids;
+  const targetIndex = { top: 0, up: Math.max(index - 1, 0), down: index + 1 }[direction];
+  const otherIds = ids.filter(each => each !== id);
+  return [...otherIds.slice(0, targetIndex), id, ...otherIds.slice(targetIndex)];
+}
 
 /** Reorders the dishes of `section`, or the sections of `menu` when `section` is undefined. */
 export default function ReorderSheet({ menu, section, onClose }: SectionSheetProps) {
   const [arrangeItems] = useArrangeItemsMutation();
   const [arrangeSections] = useArrangeSectionsMutation();
-  const form = useForm<{ ids: string[] }>({ defaultValues: { ids: [] } });
-
   const names = new Map(
     section
       ? section.items.map(item => [item.id, item.name])
       : menu.sections.map(each => [each.id, each.title]),
   );
-  // Reconciled with `names`, since another device may add or remove a row while the sheet is open.
-  const ids = [...new Set([...form.watch('ids'), ...names.keys()])].filter(id => names.has(id));
+  const form = useForm<{ moves: Move[] }>({ defaultValues: { moves: [] } });
+  // Moves are replayed on the current rows, which another device may change while the sheet is open.
+  const ids = form.watch('moves').reduce(applyMove, [...names.keys()]);
 
   const submission = useSubmit(form, async () => {
     if (section) await arrangeItems({ id: section.id, body: { ids } }).unwrap();
@@ -35,19 +38,10 @@ export default function ReorderSheet({ menu, section, onClose }: SectionSheetPro
     onClose();
   });
 
-  function getMoveButtonProps(id: string, targetIndex: number, direction: string) {
-    const otherIds = ids.filter(each => each !== id);
-    return {
-      label: `Move ${names.get(id)} ${direction}`,
-      disabled: !ids[targetIndex] || ids[targetIndex] === id,
-      onPress: () =>
-        form.setValue('ids', [
-          ...otherIds.slice(0, targetIndex),
-          id,
-          ...otherIds.slice(targetIndex),
-        ]),
-    };
-  }
+  const moveRow = useCallback(
+    (move: Move) => form.setValue('moves', [...form.getValues('moves'), move]),
+    [form],
+  );
 
   return (
     <Sheet
@@ -57,20 +51,13 @@ export default function ReorderSheet({ menu, section, onClose }: SectionSheetPro
     >
       <RowGroup>
         {ids.map((id, index) => (
-          <Row
+          <ReorderRow
             key={id}
-            title={names.get(id) ?? ''}
-            trailing={
-              <View className="-mr-3 flex-row">
-                <IconButton
-                  bare
-                  icon={ArrowUpToLine}
-                  {...getMoveButtonProps(id, 0, 'to the top')}
-                />
-                <IconButton bare icon={ArrowUp} {...getMoveButtonProps(id, index - 1, 'up')} />
-                <IconButton bare icon={ArrowDown} {...getMoveButtonProps(id, index + 1, 'down')} />
-              </View>
-            }
+            id={id}
+            name={names.get(id) ?? ''}
+            isFirst={index === 0}
+            isLast={index === ids.length - 1}
+            onMove={moveRow}
           />
         ))}
       </RowGroup>

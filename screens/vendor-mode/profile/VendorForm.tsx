@@ -29,12 +29,14 @@ export default function VendorForm({ vendor }: { vendor: Vendor | null }) {
     leaveScreen();
   });
 
+  // The cuisines picker cannot take focus and scroll into view, so the footer shows a lone error.
+  const { errors } = formState;
+  const cuisinesError = Object.keys(errors).length === 1 ? errors.cuisines : undefined;
+
   return (
     <Screen
       title="Vendor profile"
-      footer={
-        <SaveButton {...submission} failure={formState.errors.cuisines ?? submission.failure} />
-      }
+      footer={<SaveButton {...submission} failure={cuisinesError ?? submission.failure} />}
     >
       <FormField
         control={control}

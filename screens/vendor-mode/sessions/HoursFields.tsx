@@ -5,17 +5,18 @@ import { sessionSpan } from '@trundle/shared/trading';
 import Banner from '../../../components/Banner';
 import Section from '../../../components/Section';
 import type { SessionDraft } from '../../../utils/vendor-mode/sessionDraft';
-import DateTimeField from './DateTimeField';
+import DayField from './DayField';
+import TimeField from './TimeField';
 
 export default function HoursFields({ control }: { control: Control<SessionDraft> }) {
   const [day, startTime, endTime] = useWatch({ control, name: ['day', 'startTime', 'endTime'] });
   const { endsAt } = sessionSpan({ day, startTime, endTime });
   return (
     <Section title="When">
-      <DateTimeField control={control} name="day" label="Day" />
+      <DayField control={control} />
       <View className="flex-row flex-wrap gap-3">
-        <DateTimeField control={control} name="startTime" label="Starts" />
-        <DateTimeField control={control} name="endTime" label="Ends" />
+        <TimeField control={control} name="startTime" label="Starts" />
+        <TimeField control={control} name="endTime" label="Ends" />
       </View>
       {londonDay(endsAt) !== day && (
         <Banner tone="slate" title={`This ends the next day, ${formatDate(endsAt)}`} />

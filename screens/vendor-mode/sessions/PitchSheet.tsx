@@ -29,7 +29,7 @@ export default function PitchSheet({
   const [addPitch] = useAddPitchMutation();
   const form = useForm({ defaultValues: { placeLabel: '', postcode: '' } });
   const [position, setPosition] = useState<Point>();
-  const { locate, locating, problem } = usePosition(point => {
+  const { requestPosition, locating, errorMessage } = usePosition(point => {
     setPosition(point);
     form.clearErrors('postcode');
   });
@@ -72,10 +72,10 @@ export default function PitchSheet({
           detail={locating ? 'Finding you…' : "More exact, if you're there now."}
           value={!!position}
           disabled={locating}
-          onChange={isEnabled => (isEnabled ? locate() : setPosition(undefined))}
+          onChange={isEnabled => (isEnabled ? requestPosition() : setPosition(undefined))}
         />
       </RowGroup>
-      <FieldError message={problem} />
+      <FieldError message={errorMessage} />
     </Sheet>
   );
 }

@@ -1,16 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { OwnSession, SavedPitch } from '@trundle/shared/api/trader';
+import { formatDate, shiftDay } from '@trundle/shared/londonTime';
+import Button from '../../../components/Button';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import { useToast } from '../../../components/Toast';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useNow } from '../../../hooks/useNow';
-import { useSubmit } from '../../../hooks/useSubmit';
+import { useRepeatableSubmit } from '../../../hooks/vendor-mode/useRepeatableSubmit';
 import { useSyncedForm } from '../../../hooks/vendor-mode/useSyncedForm';
 import { useSaveSession } from '../../../hooks/vendor-mode/useSaveSession';
-import { toSessionDraft, createSessionDraft } from '../../../utils/vendor-mode/sessionDraft';
+import {
+  createSessionDraft,
+  toSessionDraft,
+  type SessionDraft,
+} from '../../../utils/vendor-mode/sessionDraft';
 import { formatSessionTotals } from '../../../utils/vendor-mode/sessionTotals';
 import FormSwitch from '../FormSwitch';
 import SaveButton from '../SaveButton';
@@ -19,27 +25,32 @@ import HoursFields from './HoursFields';
 import PitchField from './PitchField';
 import WeeksField from './WeeksField';
 
-export default function SessionForm({
-  session,
-  pitches,
-}: {
+interface Props {
   session?: OwnSession;
   pitches: SavedPitch[];
-}) {
+  /** Replaces the defaults of a new session. */
+  template?: SessionDraft;
+  onAddAnother(template: SessionDraft): void;
+}
+
+export default function SessionForm({ session, pitches, template, onAddAnother }: Props) {
   const { navigate } = useNavigation();
   const toast = useToast();
   const onlyPitch = pitches.length === 1 ? pitches[0] : undefined;
+  const now = useNow();
   const form = useSyncedForm(
-    createSessionDraft(useNow(), onlyPitch?.id ?? null),
+    template ?? createSessionDraft(now, onlyPitch?.id ?? null),
     session && toSessionDraft(session),
   );
   const { control, formState } = form;
   const leaveScreen = useLeaveGuard(formState.isDirty);
   const saveSession = useSaveSession(session);
-  const submission = useSubmit(form, async draft => {
+  const submission = useRepeatableSubmit(form, async (draft, addAnother) => {
     if (!(await saveSession(draft))) return;
-    toast({ message: draft.repeats ? `${draft.weeks} weekly sessions saved` : 'Session saved' });
-    leaveScreen();
+    const date = formatDate(draft.day);
+    toast({ message: draft.repeats ? `Saved ${draft.weeks} weeks from ${date}` : `Saved ${date}` });
+    if (addAnother) onAddAnother({ ...draft, day: shiftDay(draft.day, 1) });
+    else leaveScreen();
   });
 
   // These fields cannot take focus and scroll into view, so the footer repeats the first error.
@@ -52,7 +63,17 @@ export default function SessionForm({
           {...submission}
           failure={failure}
           label={session?.seriesId ? 'Save this week only' : 'Save'}
-        />
+        >
+          {!session && (
+            <Button
+              label="Save, add another"
+              look="secondary"
+              inert={submission.busy}
+              onPress={submission.submitAndAddAnother}
+              className="grow"
+            />
+          )}
+        </SaveButton>
       }
     >
       {session && (

@@ -1,0 +1,55 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import { memo } from 'react';
+import { View } from 'react-native';
+import IconButton from '../../../components/IconButton';
+import Row from '../../../components/Row';
+
+export interface Move {
+  id: string;
+  direction: 'top' | 'up' | 'down';
+}
+
+interface Props {
+  id: string;
+  name: string;
+  isFirst: boolean;
+  isLast: boolean;
+  onMove(move: Move): void;
+}
+
+function ReorderRow({ id, name, isFirst, isLast, onMove }: Props) {
+  return (
+    <Row
+      title={name}
+      trailing={
+        <View className="-mr-3 flex-row">
+          <IconButton
+            bare
+            icon={ArrowUpToLine}
+            label={`Move ${name} to the top`}
+            disabled={isFirst}
+            onPress={() => onMove({ id, direction: 'top' })}
+          />
+          <IconButton
+            bare
+            icon={ArrowUp}
+            label={`Move ${name} up`}
+            disabled={isFirst}
+            onPress={() => onMove({ id, direction: 'up' })}
+          />
+          <IconButton
+            bare
+            icon={ArrowDown}
+            label={`Move ${name} down`}
+            disabled={isLast}
+            onPress={() => onMove({ id, direction: 'down' })}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+export default memo(ReorderRow);
