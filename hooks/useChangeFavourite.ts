@@ -1,14 +1,14 @@
 import { useToast } from '../components/Toast';
-import type { Wish } from '../store/favourites';
+import type { FavouriteChange } from '../store/favourites';
 import { changeFavourite } from '../store/favouritesApi';
 import { useAppDispatch } from './useStore';
 
-/** Saves, removes or mutes a favourite, and says so if that had to be rolled back. */
+/** Returns a function that saves, removes or mutes a favourite, and shows a toast on rollback. */
 export function useChangeFavourite() {
   const dispatch = useAppDispatch();
-  const toast = useToast();
-  return async (vendorId: string, wish: Wish) => {
-    const failure = await dispatch(changeFavourite(vendorId, wish));
-    if (failure) toast({ message: `We couldn't update your favourites. ${failure.message}` });
+  const showToast = useToast();
+  return async (vendorId: string, change: FavouriteChange) => {
+    const failure = await dispatch(changeFavourite(vendorId, change));
+    if (failure) showToast({ message: `We couldn't update your favourites. ${failure.message}` });
   };
 }

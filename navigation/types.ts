@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { OwnSession } from '@trundle/shared/api/trader';
+import type { Vendor } from '@trundle/shared/api/vendors';
 
 export type TabParams = {
   Discover: undefined;
@@ -19,8 +20,8 @@ export type StackParams = {
   Checkout: undefined;
   Tracking: { orderId: string };
   FindOrder: undefined;
-  /** `saveVendorId` is the heart that a guest tapped, to be saved once they are in. */
-  SignIn: { saveVendorId?: string } | undefined;
+  /** After sign-in, `vendorToSave` becomes a favourite and `nextScreen` replaces this screen. */
+  SignIn: { vendorToSave?: Pick<Vendor, 'id' | 'name'>; nextScreen?: 'Favourites' } | undefined;
   Privacy: undefined;
   DeleteData: undefined;
   Profile: undefined;

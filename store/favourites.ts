@@ -2,22 +2,26 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import type { Favourite, FavouriteEdit } from '@trundle/shared/api/favourites';
 import { personLeft } from './session';
 
-/** What the person last asked for about one vendor. */
-export interface Wish extends FavouriteEdit {
+/** The state that the user last requested for one vendor. */
+export interface FavouriteChange extends FavouriteEdit {
   saved: boolean;
 }
 
 const NOT_LOADED: { list: Favourite[] | null } = { list: null };
 
-/** What the server has confirmed, kept on the device for reading offline. */
+/** The server-confirmed list, persisted for offline reading. */
 export const favouritesSlice = createSlice({
   name: 'favourites',
   initialState: NOT_LOADED,
   reducers: {
     favouritesReceived: (_, { payload }: PayloadAction<Favourite[]>) => ({ list: payload }),
-    favouriteWritten(state, { payload }: PayloadAction<{ id: string; kept: Favourite | null }>) {
-      const others = (state.list ?? []).filter(each => each.vendor.id !== payload.id);
-      state.list = payload.kept ? [...others, payload.kept] : others;
+    /** `favourite` is null after a removal. */
+    favouriteWritten(
+      state,
+      { payload }: PayloadAction<{ vendorId: string; favourite: Favourite | null }>,
+    ) {
+      const others = (state.list ?? []).filter(({ vendor }) => vendor.id !== payload.vendorId);
+      state.list = payload.favourite ? [...others, payload.favourite] : others;
     },
   },
   extraReducers: build => build.addCase(personLeft, () => NOT_LOADED),
@@ -25,53 +29,61 @@ export const favouritesSlice = createSlice({
 
 export const { favouritesReceived, favouriteWritten } = favouritesSlice.actions;
 
-/** `revision` moves whenever a list that is on its way from the server goes out of date. */
-const NO_WISHES: { byVendor: Record<string, Wish>; revision: number } = {
-  byVendor: {},
+/** `revision` increments whenever an in-flight list response becomes stale. */
+const NO_CHANGES: { byVendorId: Record<string, FavouriteChange>; revision: number } = {
+  byVendorId: {},
   revision: 0,
 };
 
-/** Taps that the server has yet to confirm. They show at once, and dropping one rolls it back. */
-export const wishesSlice = createSlice({
-  name: 'wishes',
-  initialState: NO_WISHES,
+/** Optimistic changes that overlay the confirmed list. Clearing an unconfirmed one rolls it back. */
+export const pendingFavouritesSlice = createSlice({
+  name: 'pendingFavourites',
+  initialState: NO_CHANGES,
   reducers: {
-    wished({ byVendor }, { payload: { id, wish } }: PayloadAction<{ id: string; wish: Wish }>) {
-      byVendor[id] = wish;
+    changeRequested(
+      state,
+      { payload }: PayloadAction<{ vendorId: string; change: FavouriteChange }>,
+    ) {
+      state.byVendorId[payload.vendorId] = payload.change;
     },
-    wishDropped({ byVendor }, { payload }: PayloadAction<string>) {
-      delete byVendor[payload];
+    changeCleared(state, { payload: vendorId }: PayloadAction<string>) {
+      delete state.byVendorId[vendorId];
     },
   },
   extraReducers: build =>
     build
-      .addCase(favouriteWritten, state => void state.revision++)
-      .addCase(personLeft, state => ({ byVendor: {}, revision: state.revision + 1 })),
+      .addCase(favouriteWritten, state => {
+        state.revision += 1;
+      })
+      .addCase(personLeft, state => ({ byVendorId: {}, revision: state.revision + 1 })),
 });
 
-export const { wished, wishDropped } = wishesSlice.actions;
+export const { changeRequested, changeCleared } = pendingFavouritesSlice.actions;
 
 interface State {
   favourites: typeof NOT_LOADED;
-  wishes: typeof NO_WISHES;
+  pendingFavourites: typeof NO_CHANGES;
 }
 
-const confirmed = (state: State, id: string) =>
-  state.favourites.list?.find(each => each.vendor.id === id);
+const selectConfirmed = (state: State, vendorId: string) =>
+  state.favourites.list?.find(({ vendor }) => vendor.id === vendorId);
 
-export const selectIsFavourite = (state: State, id: string) =>
-  state.wishes.byVendor[id]?.saved ?? !!confirmed(state, id);
+export const selectPendingChange = (state: State, vendorId: string) =>
+  state.pendingFavourites.byVendorId[vendorId];
 
-export const selectIsMuted = (state: State, id: string) =>
-  state.wishes.byVendor[id]?.muted ?? confirmed(state, id)?.muted;
+export const selectIsFavourite = (state: State, vendorId: string) =>
+  selectPendingChange(state, vendorId)?.saved ?? !!selectConfirmed(state, vendorId);
 
-/** Undefined until the first list has arrived. */
+export const selectIsMuted = (state: State, vendorId: string) =>
+  selectPendingChange(state, vendorId)?.muted ?? selectConfirmed(state, vendorId)?.muted;
+
+/** The confirmed list with pending removals and mutes applied. Undefined until first loaded. */
 export const selectFavourites = createSelector(
-  [(state: State) => state.favourites.list, (state: State) => state.wishes.byVendor],
-  (list, wishes) =>
+  [(state: State) => state.favourites.list, (state: State) => state.pendingFavourites.byVendorId],
+  (list, changes) =>
     list?.flatMap(favourite => {
-      const wish = wishes[favourite.vendor.id];
-      if (!wish) return favourite;
-      return wish.saved ? { ...favourite, muted: wish.muted ?? favourite.muted } : [];
+      const change = changes[favourite.vendor.id];
+      if (!change) return favourite;
+      return change.saved ? { ...favourite, muted: change.muted ?? favourite.muted } : [];
     }),
 );

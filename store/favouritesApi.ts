@@ -1,18 +1,26 @@
 import type { Failure } from '../services/http';
 import { api, send } from './api';
-import { favouritesReceived, favouriteWritten, wishDropped, wished, type Wish } from './favourites';
+import {
+  changeCleared,
+  changeRequested,
+  favouritesReceived,
+  favouriteWritten,
+  selectPendingChange,
+  type FavouriteChange,
+} from './favourites';
 import type { RootState, Thunk } from './slices';
 
-/** The list goes to the kept slice, so the query itself only says how the loading went. */
+/** Writes the list to the persisted `favourites` slice. The query holds only the request status. */
 export const favouritesQuery = api.injectEndpoints({
   endpoints: build => ({
     favourites: build.query<null, void>({
       async queryFn(_, context) {
-        const revision = () => (context.getState() as RootState).wishes.revision;
-        const askedAt = revision();
+        const getRevision = () => (context.getState() as RootState).pendingFavourites.revision;
+        const requestRevision = getRevision();
         const { data, error } = await send(context, 'GET /v1/favourites');
         if (error) return { error };
-        if (revision() === askedAt) context.dispatch(favouritesReceived(data.favourites));
+        if (getRevision() === requestRevision)
+          context.dispatch(favouritesReceived(data.favourites));
         return { data: null };
       },
       providesTags: ['Favourites'],
@@ -20,36 +28,45 @@ export const favouritesQuery = api.injectEndpoints({
   }),
 }).endpoints.favourites;
 
+type Context = Parameters<typeof send>[0];
+
+/** Both routes are idempotent, so a dropped connection is retried once. */
+async function sendChange(context: Context, id: string, { saved, muted }: FavouriteChange) {
+  const sendRequest = () =>
+    saved
+      ? send(context, 'PUT /v1/favourites/:id', { id, body: { muted } })
+      : send(context, 'DELETE /v1/favourites/:id', { id });
+  const result = await sendRequest();
+  return result.error?.code === 'offline' ? sendRequest() : result;
+}
+
+const isSameChange = (a: FavouriteChange, b: FavouriteChange) =>
+  a.saved === b.saved && a.muted === b.muted;
+
 /**
- * Shows a change at once and then sends it. A vendor has one call in flight at a time, and the tap
- * that began it also sends whatever was asked for meanwhile, so the last tap wins. Gives the failure,
- * if the change had to be rolled back.
+ * Applies `change` optimistically, then sends it. Each vendor has at most one request in flight; the
+ * call that started it also sends any later change, so the last tap wins. Returns the failure after
+ * a rollback.
  */
 export const changeFavourite =
-  (id: string, wish: Wish): Thunk<Promise<Failure | undefined>> =>
+  (vendorId: string, change: FavouriteChange): Thunk<Promise<Failure | undefined>> =>
   async (dispatch, getState, extra) => {
-    const latest = () => getState().wishes.byVendor[id];
-    const person = extra.credentials.current();
+    const credentials = extra.credentials.current();
 
-    async function write(sent: Wish): Promise<Failure | undefined> {
-      const { saved, muted } = sent;
-      const { data, error } = saved
-        ? await send({ dispatch, extra }, 'PUT /v1/favourites/:id', { id, body: { muted } })
-        : await send({ dispatch, extra }, 'DELETE /v1/favourites/:id', { id });
-      if (extra.credentials.current() !== person) return undefined;
-      if (!error) dispatch(favouriteWritten({ id, kept: data ?? null }));
+    async function writeChange(sentChange: FavouriteChange): Promise<Failure | undefined> {
+      const { data, error } = await sendChange({ dispatch, extra }, vendorId, sentChange);
+      if (extra.credentials.current() !== credentials) return undefined;
+      if (!error) dispatch(favouriteWritten({ vendorId, favourite: data ?? null }));
 
-      const next = latest();
-      if (next && (next.saved !== saved || next.muted !== muted)) return write(next);
-      dispatch(wishDropped(id));
-      // Also after a failure: a call that timed out may still have been carried out.
+      const latestChange = selectPendingChange(getState(), vendorId);
+      if (latestChange && !isSameChange(latestChange, sentChange)) return writeChange(latestChange);
+      dispatch(changeCleared(vendorId));
+      // Also after a failure: the server may have applied a request that timed out.
       dispatch(api.util.invalidateTags(['Favourites']));
       return error;
     }
 
-    const inFlight = latest();
-    dispatch(wished({ id, wish }));
-    return inFlight ? undefined : write(wish);
+    const hasRequestInFlight = !!selectPendingChange(getState(), vendorId);
+    dispatch(changeRequested({ vendorId, change }));
+    return hasRequestInFlight ? undefined : writeChange(change);
   };
-
-export const saveFavourite = (id: string) => changeFavourite(id, { saved: true });

@@ -3,11 +3,12 @@ import { api, type Extra } from './api';
 import { basketSlice } from './basket';
 import { checkoutDraftSlice } from './checkoutDraft';
 import { connectionSlice } from './connection';
-import { favouritesSlice, wishesSlice } from './favourites';
+import { favouritesSlice, pendingFavouritesSlice } from './favourites';
 import { keptOrdersSlice } from './keptOrders';
 import { myAllergensSlice } from './myAllergens';
 import { paymentSlice } from './payment';
 import { lastResultsSlice } from './lastResults';
+import { locationDeniedSlice } from './locationDenied';
 import { namesakesSlice } from './namesakes';
 import { searchLocationSlice } from './searchLocation';
 import { sessionSlice } from './session';
@@ -21,8 +22,9 @@ export const rootReducer = combineSlices(
   keptOrdersSlice,
   connectionSlice,
   favouritesSlice,
-  wishesSlice,
+  pendingFavouritesSlice,
   lastResultsSlice,
+  locationDeniedSlice,
   namesakesSlice,
   searchLocationSlice,
   sessionSlice,

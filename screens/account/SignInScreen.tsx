@@ -7,6 +7,7 @@ import FormField from '../../components/forms/FormField';
 import { KEYBOARDS } from '../../components/forms/keyboards';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
+import { useSaveFavourite } from '../../hooks/useSaveFavourite';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/types';
 import { useRequestCodeMutation, useSignInMutation } from '../../store/accountApi';
@@ -14,7 +15,9 @@ import { clean } from '../../utils/clean';
 import CodeStep from '../common/CodeStep';
 
 export default function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
-  const saveVendorId = route.params?.saveVendorId;
+  const { vendorToSave, nextScreen } = route.params ?? {};
+  const isForFavourites = !!vendorToSave || nextScreen === 'Favourites';
+  const saveFavourite = useSaveFavourite();
   const [requestCode] = useRequestCodeMutation();
   const [signIn] = useSignInMutation();
   const [sentTo, setSentTo] = useState<string>();
@@ -28,9 +31,12 @@ export default function SignInScreen({ navigation, route }: ScreenProps<'SignIn'
     sendCode(clean(FIELDS.email, email)),
   );
 
-  async function enter(email: string, code: string) {
+  async function submitCode(email: string, code: string) {
     await signIn({ email, code }).unwrap();
-    if (navigation.isFocused()) navigation.goBack();
+    if (vendorToSave) saveFavourite(vendorToSave);
+    if (!navigation.isFocused()) return;
+    if (nextScreen) navigation.replace(nextScreen);
+    else navigation.goBack();
   }
 
   if (sentTo) {
@@ -38,7 +44,7 @@ export default function SignInScreen({ navigation, route }: ScreenProps<'SignIn'
       <CodeStep
         title="Sign in"
         submitLabel="Sign in"
-        onCode={code => enter(sentTo, code)}
+        onCode={code => submitCode(sentTo, code)}
         onResend={() => sendCode(sentTo)}
         startAgain={{ label: 'Use another e-mail', onPress: () => setSentTo(undefined) }}
       >
@@ -49,7 +55,7 @@ export default function SignInScreen({ navigation, route }: ScreenProps<'SignIn'
   return (
     <Screen title="Sign in" footer={<Button label="Send me a code" busy={busy} onPress={submit} />}>
       <Text variant="title">
-        {saveVendorId ? 'Sign in to save favourites' : 'Sign in or create an account'}
+        {isForFavourites ? 'Sign in to save favourites' : 'Sign in or create an account'}
       </Text>
       <Text>
         There's no password: we e-mail you a code. If you're new, that makes your free account.

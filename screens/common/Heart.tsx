@@ -4,6 +4,7 @@ import type { Vendor } from '@trundle/shared/api/vendors';
 import IconButton from '../../components/IconButton';
 import { useToast } from '../../components/Toast';
 import { useChangeFavourite } from '../../hooks/useChangeFavourite';
+import { useSaveFavourite } from '../../hooks/useSaveFavourite';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsFavourite, selectIsMuted } from '../../store/favourites';
 import { favouritesQuery } from '../../store/favouritesApi';
@@ -11,33 +12,34 @@ import { selectSignedIn } from '../../store/session';
 
 interface Props {
   vendor: Pick<Vendor, 'id' | 'name'>;
-  /** Without its round ground. */
+  /** Omits the circular background. */
   bare?: boolean;
 }
 
 export default function Heart({ vendor: { id, name }, bare }: Props) {
   const navigation = useNavigation();
-  const toast = useToast();
-  const change = useChangeFavourite();
+  const showToast = useToast();
+  const changeFavourite = useChangeFavourite();
+  const saveFavourite = useSaveFavourite();
   const signedIn = useAppSelector(selectSignedIn);
   const saved = useAppSelector(state => selectIsFavourite(state, id));
   const muted = useAppSelector(state => selectIsMuted(state, id));
   favouritesQuery.useQuerySubscription(undefined, { skip: !signedIn });
 
-  function save() {
-    toast({ message: `${name} saved to favourites` });
-    void change(id, { saved: true });
-  }
-
-  function remove() {
-    toast({
+  function removeFavourite() {
+    showToast({
       message: `${name} removed from favourites`,
-      action: { label: 'Undo', onPress: () => change(id, { saved: true, muted }) },
+      action: { label: 'Undo', onPress: () => changeFavourite(id, { saved: true, muted }) },
     });
-    void change(id, { saved: false });
+    changeFavourite(id, { saved: false });
   }
 
-  const toggle = saved ? remove : save;
+  function toggleFavourite() {
+    if (!signedIn) navigation.navigate('SignIn', { vendorToSave: { id, name } });
+    else if (saved) removeFavourite();
+    else saveFavourite({ id, name });
+  }
+
   return (
     <IconButton
       bare={bare}
@@ -45,7 +47,7 @@ export default function Heart({ vendor: { id, name }, bare }: Props) {
       tone={saved ? 'chilli' : 'ink'}
       filled={saved}
       label={saved ? `Remove ${name} from favourites` : `Save ${name} to favourites`}
-      onPress={signedIn ? toggle : () => navigation.navigate('SignIn', { saveVendorId: id })}
+      onPress={toggleFavourite}
     />
   );
 }

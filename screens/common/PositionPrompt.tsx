@@ -11,13 +11,13 @@ interface Props {
 
 /** Offered for a well-formed postcode that the table lacks: a new one, or one in Northern Ireland. */
 export default function PositionPrompt({ position, onPosition }: Props) {
-  const { locate, locating, denied, problem } = usePosition(onPosition);
+  const { requestPosition, locating, denied, errorMessage } = usePosition(onPosition);
   if (position) return <Banner tone="bottle" title="Using your location for this address" />;
   return (
     <Banner
       tone="amber"
       title="We don't know that postcode"
-      detail={problem ?? "Check it or, if you're there now, use your location."}
+      detail={errorMessage ?? "Check it or, if you're there now, use your location."}
     >
       {!denied && (
         <Button
@@ -26,7 +26,7 @@ export default function PositionPrompt({ position, onPosition }: Props) {
           look="secondary"
           size="small"
           busy={locating}
-          onPress={locate}
+          onPress={requestPosition}
           className="mt-1 self-start"
         />
       )}

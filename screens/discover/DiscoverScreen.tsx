@@ -26,6 +26,11 @@ export default function DiscoverScreen() {
   const shownSearch = useDeferredValue(search);
   const shownOnMap = useDeferredValue(onMap);
 
+  function openFavourites() {
+    if (signedIn) navigation.navigate('Favourites');
+    else navigation.navigate('SignIn', { nextScreen: 'Favourites' });
+  }
+
   return (
     <Screen title="Discover" scroll={false} actions={<LocationChip />}>
       <View className="flex-row items-center gap-2 px-4 pb-2">
@@ -37,11 +42,7 @@ export default function DiscoverScreen() {
             onPress={() => setOnMap(!onMap)}
           />
         )}
-        <IconButton
-          icon={HeartIcon}
-          label="Your favourites"
-          onPress={() => navigation.navigate(signedIn ? 'Favourites' : 'SignIn')}
-        />
+        <IconButton icon={HeartIcon} label="Your favourites" onPress={openFavourites} />
       </View>
       <FilterChips filters={chips} onChange={setChips} withFavourites={signedIn} />
       <Namesakes />

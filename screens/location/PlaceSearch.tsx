@@ -13,30 +13,30 @@ import { useLazyGeocodeQuery } from '../../store/geocodeApi';
 import { namesakesOffered } from '../../store/namesakes';
 import { placeChosen } from '../../store/searchLocation';
 
-function adviceFor(missed: string | undefined, canLocate: boolean) {
-  if (!FIELDS.postcode(missed).value) return 'Check the spelling, or try a postcode.';
-  const instead = canLocate ? 'Try the town, or use your location.' : 'Try the town instead.';
-  return `That postcode may be new, or in Northern Ireland. ${instead}`;
+function getNotFoundAdvice(query: string | undefined, canLocate: boolean) {
+  if (!FIELDS.postcode(query).value) return 'Check the spelling, or try a postcode.';
+  const alternative = canLocate ? 'Try the town, or use your location.' : 'Try the town instead.';
+  return `That postcode may be new, or in Northern Ireland. ${alternative}`;
 }
 
-/** Saves where to search, from a postcode, a town or the phone's position. */
+/** Saves the search location, from a postcode, a town or the device's position. */
 export default function PlaceSearch({ onChosen }: { onChosen?(): void }) {
   const dispatch = useAppDispatch();
   const form = useForm({ defaultValues: { q: '' } });
   const [geocode, { originalArgs }] = useLazyGeocodeQuery();
 
-  function choose(place: Place, namesakes: Place[] = []) {
+  function choosePlace(place: Place, namesakes: Place[] = []) {
     dispatch(placeChosen(place));
     dispatch(namesakesOffered(namesakes));
     onChosen?.();
   }
 
-  const position = usePosition(point => choose({ ...point, label: 'Your location' }));
+  const position = usePosition(point => choosePlace({ ...point, label: 'Your location' }));
   const { submit, busy, failure } = useSubmit(form, async query => {
     const found = await geocode({ query }).unwrap();
-    choose(found, found.others);
+    choosePlace(found, found.others);
   });
-  const advice = adviceFor(originalArgs?.query.q, !position.denied);
+  const advice = getNotFoundAdvice(originalArgs?.query.q, !position.denied);
 
   return (
     <View className="gap-3">
@@ -66,10 +66,10 @@ export default function PlaceSearch({ onChosen }: { onChosen?(): void }) {
           icon={LocateFixed}
           look="secondary"
           busy={position.locating}
-          onPress={position.locate}
+          onPress={position.requestPosition}
         />
       )}
-      {!!position.problem && <Banner tone="amber" title={position.problem} />}
+      {!!position.errorMessage && <Banner tone="amber" title={position.errorMessage} />}
     </View>
   );
 }
