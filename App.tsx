@@ -1,5 +1,4 @@
 import './global.css';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
@@ -8,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 import { ConfirmProvider } from './components/Confirm';
 import CrashBoundary from './components/CrashBoundary';
+import { SheetProvider } from './components/SheetProvider';
 import { ToastProvider } from './components/Toast';
 import { ServicesContext, useServices } from './hooks/useServices';
 import Listening from './navigation/Listening';
@@ -44,9 +44,9 @@ function Restored() {
       >
         <ToastProvider>
           <ConfirmProvider>
-            <BottomSheetModalProvider>
+            <SheetProvider>
               <RootStack />
-            </BottomSheetModalProvider>
+            </SheetProvider>
           </ConfirmProvider>
         </ToastProvider>
       </NavigationContainer>

@@ -26,44 +26,47 @@ const CENTRED = {
 } as const;
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {
-  const [[asked], setWaiting] = useState<(Question & { resolve(yes: boolean): void })[]>([]);
-  const ask = useCallback<Ask>(
-    question =>
-      new Promise(resolve => setWaiting(earlier => [...earlier, { ...question, resolve }])),
-    [],
-  );
+  const [queue, setQueue] = useState<(Question & { resolve(confirmed: boolean): void })[]>([]);
+  const [current] = queue;
 
-  function answer(yes: boolean) {
-    setWaiting(all => all.filter(each => each !== asked));
-    asked?.resolve(yes);
+  const enqueueQuestion = useCallback<Ask>(question => {
+    Keyboard.dismiss();
+    return new Promise(resolve => setQueue(previous => [...previous, { ...question, resolve }]));
+  }, []);
+
+  function resolveQuestion(confirmed: boolean) {
+    current?.resolve(confirmed);
+    // iOS can fail to present a Modal while another is being dismissed. Deferring the removal lets
+    // the caller enqueue a follow-up question, which then reuses this Modal.
+    setTimeout(() => setQueue(previous => previous.filter(question => question !== current)));
   }
 
   return (
-    <AskContext value={ask}>
+    <AskContext value={enqueueQuestion}>
       {children}
-      {asked && (
+      {current && (
         <Modal
           transparent
           statusBarTranslucent
           navigationBarTranslucent
-          aria-label={asked.title}
-          onRequestClose={() => answer(false)}
+          aria-label={current.title}
+          onRequestClose={() => resolveQuestion(false)}
         >
           <ScrollView className="bg-scrim" contentContainerStyle={CENTRED}>
             <View className="gap-2 rounded-card bg-card p-5">
               <Text role="heading" aria-level={2} variant="heading">
-                {asked.title}
+                {current.title}
               </Text>
-              <Text className="mb-3">{asked.message}</Text>
+              <Text className="mb-3">{current.message}</Text>
               <Button
-                label={asked.confirmLabel}
-                look={asked.danger ? 'danger' : 'primary'}
-                onPress={() => answer(true)}
+                label={current.confirmLabel}
+                look={current.danger ? 'danger' : 'primary'}
+                onPress={() => resolveQuestion(true)}
               />
               <Button
-                label={asked.cancelLabel ?? 'Not now'}
+                label={current.cancelLabel ?? 'Not now'}
                 look="secondary"
-                onPress={() => answer(false)}
+                onPress={() => resolveQuestion(false)}
               />
             </View>
           </ScrollView>

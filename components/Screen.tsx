@@ -1,7 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useContext, type ReactNode, type RefObject } from 'react';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ScreenScrollView from './ScreenScrollView';
 import TitleBar from './TitleBar';
 import { useFootRoom } from './useFootRoom';
 
@@ -9,11 +10,11 @@ interface Props {
   title: string;
   /** Buttons at the end of the title bar. */
   actions?: ReactNode;
-  /** The main action, held at the foot, above the keyboard. */
+  /** The main action, pinned to the bottom edge or above the keyboard. */
   footer?: ReactNode;
   /** False when the content is a list or map that scrolls and pads itself. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -27,34 +28,25 @@ export default function Screen({
   scrollRef,
   children,
 }: Props) {
-  const { top } = useSafeAreaInsets();
-  const footRoom = useFootRoom();
+  const insets = useSafeAreaInsets();
+  const bottomPadding = useFootRoom();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   return (
-    <KeyboardAvoidingView behavior="padding" style={FILL}>
-      <View className="flex-1 bg-paper" style={{ paddingTop: top }}>
+    // The keyboard covers the bottom inset, which bottomPadding already includes.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={FILL}>
+      <View className="flex-1 bg-paper" style={{ paddingTop: insets.top }}>
         <TitleBar title={title} large={isTab} actions={actions} />
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{
-              flexGrow: 1,
-              gap: 16,
-              padding: 16,
-              paddingTop: 4,
-              paddingBottom: footer ? 24 : footRoom,
-            }}
-          >
+          <ScreenScrollView ref={scrollRef} paddingBottom={footer ? 24 : bottomPadding}>
             {children}
-          </ScrollView>
+          </ScreenScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}
         {footer && (
           <View
             className="gap-2 border-t border-rule bg-paper px-4 pt-3"
-            style={{ paddingBottom: footRoom }}
+            style={{ paddingBottom: bottomPadding }}
           >
             {footer}
           </View>

@@ -3,13 +3,17 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { BackHandler, Pressable, View } from 'react-native';
+import { useContext, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TrackFieldContext, useScrollToFocusedField } from './forms/useScrollToFocusedField';
 import IconButton from './IconButton';
 import { InSheet } from './InSheet';
+import { RegisterSheetContext } from './SheetProvider';
 import Text from './Text';
 
 const Backdrop = (props: BottomSheetBackdropProps) => (
@@ -24,11 +28,29 @@ const Backdrop = (props: BottomSheetBackdropProps) => (
   />
 );
 
-const SLIDE = { duration: 220 };
+const ANIMATION_CONFIG = { duration: 220 };
 
-// The part that slides is clear and fills the screen. The panel sits at its foot and needs no measuring.
-const FULL_HEIGHT = ['100%'];
-const HUG = { flexGrow: 0, flexShrink: 1, flexBasis: 'auto' } as const;
+// The library's sheet is transparent and full-height. The visible panel is aligned to its bottom
+// edge, so it needs no measuring.
+const SNAP_POINTS = ['100%'];
+const FIT_CONTENT = { flexGrow: 0, flexShrink: 1, flexBasis: 'auto' } as const;
+
+function SheetScrollView({ children }: { children: ReactNode }) {
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const { contentRef, trackField, scrollViewProps } = useScrollToFocusedField(scrollViewRef);
+  return (
+    <BottomSheetScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      style={FIT_CONTENT}
+      {...scrollViewProps}
+    >
+      <View ref={contentRef} className="gap-4 px-4 pb-4">
+        <TrackFieldContext value={trackField}>{children}</TrackFieldContext>
+      </View>
+    </BottomSheetScrollView>
+  );
+}
 
 interface Props {
   title: string;
@@ -37,32 +59,37 @@ interface Props {
   children: ReactNode;
 }
 
-/**
- * Open for as long as it is mounted, and as tall as its content. That content is drawn outside the
- * screen and a moment after it, so a field must follow its own value, as FormField does.
- */
-export default function Sheet({ title, onClose, footer, children }: Props) {
-  const sheet = useRef<BottomSheetModal>(null);
+function SheetModal({ title, onClose, footer, children }: Props) {
+  const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
-  const close = useEffectEvent(onClose);
+  const registerSheet = useContext(RegisterSheetContext);
+  const onBackPress = useEffectEvent(onClose);
+
+  useEffect(() => registerSheet(), [registerSheet]);
 
   useEffect(() => {
-    sheet.current?.present();
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBackPress();
       return true;
     });
-    return () => back.remove();
+    return () => subscription.remove();
   }, []);
+
+  function handleDismiss() {
+    // onDismiss also fires after an unmount, when the parent may already show another sheet.
+    if (modalRef.current) onClose();
+  }
 
   return (
     <BottomSheetModal
-      ref={sheet}
-      snapPoints={FULL_HEIGHT}
+      ref={modalRef}
+      snapPoints={SNAP_POINTS}
       enableDynamicSizing={false}
       enableOverDrag={false}
       topInset={insets.top}
-      animationConfigs={SLIDE}
+      animationConfigs={ANIMATION_CONFIG}
       handleComponent={null}
       backgroundComponent={null}
       backdropComponent={Backdrop}
@@ -70,8 +97,7 @@ export default function Sheet({ title, onClose, footer, children }: Props) {
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      // It also reports sliding away after an unmount, when another sheet may already be open.
-      onDismiss={() => sheet.current && onClose()}
+      onDismiss={handleDismiss}
     >
       <InSheet value>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="min-h-6 flex-1" />
@@ -96,12 +122,20 @@ export default function Sheet({ title, onClose, footer, children }: Props) {
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={HUG}>
-            <View className="gap-4 px-4 pb-4">{children}</View>
-          </BottomSheetScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
           {footer && <View className="gap-2 border-t border-rule px-4 py-3">{footer}</View>}
         </View>
       </InSheet>
     </BottomSheetModal>
   );
+}
+
+/**
+ * A bottom sheet sized to its content, open while it is mounted and its screen is focused.
+ * `children` render in a portal one commit after the parent, so a controlled input must subscribe
+ * to its own value, as FormField does.
+ */
+export default function Sheet(props: Props) {
+  // The portal is above the navigator, so it would cover a screen opened by a notification.
+  return useIsFocused() ? <SheetModal {...props} /> : null;
 }

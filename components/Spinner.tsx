@@ -4,7 +4,7 @@ import { tones } from '../theme/colours';
 export default function Spinner() {
   return (
     <View className="grow items-center justify-center py-8">
-      <ActivityIndicator size="large" color={tones.bottle} aria-label="Loading" />
+      <ActivityIndicator size="large" color={tones.bottle} accessible aria-label="Loading" />
     </View>
   );
 }

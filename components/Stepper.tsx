@@ -1,8 +1,9 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import IconButton from './IconButton';
 import Text from './Text';
+import { announceText } from './useAnnouncement';
 
 interface Props {
   /** Completes "Increase …" and "Decrease …". */
@@ -15,6 +16,14 @@ interface Props {
 }
 
 export default function Stepper({ label, value, min, max, unit, onChange }: Props) {
+  const formatValue = (amount: number) => (unit ? `${amount} ${unit}` : String(amount));
+
+  function changeValue(nextValue: number) {
+    onChange(nextValue);
+    // iOS has no live regions, so aria-live has no effect there.
+    if (Platform.OS === 'ios') announceText(formatValue(nextValue));
+  }
+
   return (
     <View className="flex-row items-center rounded-full bg-sunken">
       <IconButton
@@ -22,17 +31,17 @@ export default function Stepper({ label, value, min, max, unit, onChange }: Prop
         icon={Minus}
         label={`Decrease ${label}`}
         disabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
       <Text variant="strong" aria-live="polite" className="min-w-6 text-center">
-        {unit ? `${value} ${unit}` : value}
+        {formatValue(value)}
       </Text>
       <IconButton
         bare
         icon={Plus}
         label={`Increase ${label}`}
         disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

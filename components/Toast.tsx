@@ -6,16 +6,17 @@ import type { Action } from './Button';
 import Tap from './Tap';
 import Text from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 interface Toast {
   message: string;
   action?: Action;
 }
 
-const SHOWN_MS = 4000;
+const DURATION_MS = 4000;
 
 /** Clears the tab bar or a screen's footer. */
-const LIFT = 92;
+const BOTTOM_OFFSET = 92;
 
 const ShowContext = createContext<(toast: Toast) => void>(() => {});
 
@@ -23,23 +24,27 @@ const ShowContext = createContext<(toast: Toast) => void>(() => {});
 export const useToast = () => useContext(ShowContext);
 
 // Only the action takes taps, so a toast never blocks the button beneath it.
-const taps = StyleSheet.create({
-  children: { pointerEvents: 'box-none' },
-  none: { pointerEvents: 'none' },
+const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
+  message: { pointerEvents: 'none' },
 });
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast>();
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => setToast(undefined), toast.action ? SHOWN_MS * 2 : SHOWN_MS);
+    const timer = setTimeout(
+      () => setToast(undefined),
+      toast.action ? DURATION_MS * 2 : DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function act() {
+  function handleActionPress() {
     setToast(undefined);
     toast?.action?.onPress();
   }
@@ -51,15 +56,19 @@ export function ToastProvider({ children }: { children: ReactNode }) {
         <View
           role="status"
           className="absolute inset-x-4 flex-row items-center rounded-field bg-ink"
-          style={[taps.children, shadows.floating, { bottom: bottom + LIFT }]}
+          style={[
+            styles.container,
+            shadows.floating,
+            { bottom: keyboardHeight + bottom + BOTTOM_OFFSET },
+          ]}
         >
-          <View style={taps.none} className="flex-1 px-4 py-3">
+          <View style={styles.message} className="flex-1 px-4 py-3">
             <Text variant="label" tone="white">
               {toast.message}
             </Text>
           </View>
           {toast.action && (
-            <Tap onPress={act} className="justify-center px-4">
+            <Tap onPress={handleActionPress} className="justify-center px-4">
               <Text variant="strong" tone="saffron">
                 {toast.action.label}
               </Text>

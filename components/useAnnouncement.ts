@@ -1,9 +1,18 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Has a phone's screen reader say `words` whenever they change. Browsers go by `role` instead. */
-export function useAnnouncement(words: string | undefined) {
+export function announceText(text: string) {
+  if (Platform.OS === 'ios') {
+    // Without `queue`, VoiceOver drops the current announcement, which may be an allergen warning.
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+  } else {
+    AccessibilityInfo.announceForAccessibility(text);
+  }
+}
+
+/** Announces `text` through the screen reader on mount and whenever it changes. */
+export function useAnnouncement(text: string | undefined) {
   useEffect(() => {
-    if (words) AccessibilityInfo.announceForAccessibility(words);
-  }, [words]);
+    if (text) announceText(text);
+  }, [text]);
 }
