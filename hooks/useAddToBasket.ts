@@ -1,38 +1,46 @@
 import type { OrderLine } from '@trundle/shared/api/orders';
-import type { TradingSession, Vendor } from '@trundle/shared/api/vendors';
+import type { TradingSession } from '@trundle/shared/api/vendors';
 import { useConfirm } from '../components/Confirm';
-import { lineAdded, selectBasket } from '../store/basket';
+import { lineAdded, offerReceived, selectBasket } from '../store/basket';
+import type { Offer } from '../store/basketRules';
 import { dayAndHours } from '../utils/sessionChoice';
 import { useNewBasketQuestion } from './useNewBasketQuestion';
 import { useNow } from './useNow';
 import { useAppDispatch, useAppSelector } from './useStore';
 
-/** Asks before losing a basket or moving it to another day. Resolves with its session, or null if nothing was added. */
+/**
+ * Returns a function that adds a line, after confirming any replacement of the basket or change of
+ * its session. It resolves with the basket's session, or null if the customer cancelled.
+ */
 export function useAddToBasket() {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const mayReplace = useNewBasketQuestion();
+  const confirmReplacement = useNewBasketQuestion();
   const basket = useAppSelector(selectBasket);
   const now = useNow();
 
-  async function agreeSession(wanted: TradingSession) {
-    const held = basket?.lines.length ? basket.session : wanted;
-    if (held.id === wanted.id || held.vendorId !== wanted.vendorId) return wanted;
-    const describe = (session: TradingSession) =>
-      `${session.placeLabel} (${dayAndHours(session, now)})`;
-    const move = await confirm({
+  const describeSession = (session: TradingSession) =>
+    `${session.placeLabel} (${dayAndHours(session, now)})`;
+
+  async function resolveSession(requested: TradingSession) {
+    const current = basket?.lines.length ? basket.session : requested;
+    if (current.id === requested.id || current.vendorId !== requested.vendorId) return requested;
+    const shouldMove = await confirm({
       title: 'Move your basket?',
-      message: `Your basket is for ${describe(held)}. You are looking at ${describe(wanted)}.`,
+      message: `Your basket is for ${describeSession(current)}. You are looking at ${describeSession(requested)}.`,
       confirmLabel: 'Move my basket',
       cancelLabel: 'Leave it where it is',
     });
-    return move ? wanted : held;
+    return shouldMove ? requested : current;
   }
 
-  return async (vendor: Vendor, wanted: TradingSession, line: OrderLine) => {
-    if (!(await mayReplace(held => held.vendor.id !== vendor.id))) return null;
-    const session = await agreeSession(wanted);
+  return async (offer: Offer, requestedSession: TradingSession, line: OrderLine) => {
+    const { vendor } = offer;
+    if (!(await confirmReplacement(current => current.vendor.id !== vendor.id))) return null;
+    const session = await resolveSession(requestedSession);
     dispatch(lineAdded({ vendor, session, line }));
+    // `line` may have merged into an equal line that holds older allergens.
+    dispatch(offerReceived(offer));
     return session;
   };
 }

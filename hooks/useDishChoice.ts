@@ -4,36 +4,37 @@ import type { OrderLine } from '@trundle/shared/api/orders';
 import { describeChoiceLimits, isItemOnSale, unmetGroups } from '@trundle/shared/menuRules';
 import { buildLine, lineKey } from '@trundle/shared/orderLines';
 import { selectBasket } from '../store/basket';
-import { roomFor, withoutLine } from '../store/basketLines';
+import { getQuantityLimit, withoutLine } from '../store/basketLines';
 import { toggleOption } from '../utils/choosing';
 import { useAppSelector } from './useStore';
 
-/** A dish being put together, starting from the basket's `edited` line if there is one. */
-export function useDishChoice(item: MenuItem, edited?: OrderLine) {
-  const [optionIds, setOptionIds] = useState(edited?.optionIds ?? []);
-  const [wanted, setQuantity] = useState(edited?.qty ?? 1);
-  const others = withoutLine(useAppSelector(selectBasket)?.lines ?? [], edited && lineKey(edited));
-  const { most, why } = roomFor(others, item, optionIds);
-  const line = buildLine(item, optionIds, Math.max(1, Math.min(wanted, most)));
-  const [unmet] = unmetGroups(item, optionIds);
-  const toggle = useCallback(
-    (group: OptionGroup, id: string) => setOptionIds(chosen => toggleOption(chosen, group, id)),
+/** The item sheet's state, initialised from `editedLine` when a basket line is being edited. */
+export function useDishChoice(item: MenuItem, editedLine?: OrderLine) {
+  const [optionIds, setOptionIds] = useState(editedLine?.optionIds ?? []);
+  const [quantity, setQuantity] = useState(editedLine?.qty ?? 1);
+  const basket = useAppSelector(selectBasket);
+  const otherLines = withoutLine(basket?.lines ?? [], editedLine && lineKey(editedLine));
+  const { maxQuantity, reason } = getQuantityLimit(otherLines, item, optionIds);
+  const line = buildLine(item, optionIds, Math.max(1, Math.min(quantity, maxQuantity)));
+  const [unmetGroup] = unmetGroups(item, optionIds);
+  const onToggle = useCallback(
+    (group: OptionGroup, id: string) => setOptionIds(current => toggleOption(current, group, id)),
     [],
   );
 
-  function hint() {
+  function getHint() {
     if (!isItemOnSale(item)) return 'Sold out';
-    if (unmet) return `${unmet.name}: ${describeChoiceLimits(unmet).toLowerCase()}`;
-    return line.qty >= most ? why : undefined;
+    if (unmetGroup) return `${unmetGroup.name}: ${describeChoiceLimits(unmetGroup).toLowerCase()}`;
+    return line.qty >= maxQuantity ? reason : undefined;
   }
 
   return {
     line,
-    most,
-    ready: isItemOnSale(item) && !unmet && most > 0,
-    /** Why it cannot be added, or why no more can. */
-    hint: hint(),
+    maxQuantity,
+    isValid: isItemOnSale(item) && !unmetGroup && maxQuantity > 0,
+    /** Why the line is invalid, or why its quantity cannot increase. */
+    hint: getHint(),
     setQuantity,
-    toggle,
+    onToggle,
   };
 }

@@ -19,6 +19,14 @@ export const LEVEL_LABELS: Record<AllergenLevel, string> = {
 
 export const NONE_OF_THE_14 = 'None of the 14 allergens';
 
+// An option has its own wording, so that it cannot be read as describing the whole dish.
+export const OPTION_LEVEL_LABELS: Record<AllergenLevel, string> = {
+  contains: 'Adds',
+  mayContain: 'May add',
+};
+
+export const ADDS_NONE_OF_THE_14 = 'Adds none of the 14 allergens';
+
 export const kindLabel = (kind: AllergenKind) => (kind === 'brazil' ? 'Brazil nut' : kind);
 
 /** The cereals or nuts that `codes` names, as `almond, cashew`; blank when it names none. */
@@ -48,10 +56,21 @@ export const listAllergens = (codes: readonly AllergenCode[]) =>
     .map(tag => tag.label)
     .join(', ');
 
-/** `Contains: Gluten (wheat), Milk. May contain: Peanuts`. A blank never reads as "none". */
-export function describeAllergens(info: AllergenInfo): string {
-  if (!listsAny(info)) return info.none ? NONE_OF_THE_14 : 'Allergens not declared';
-  return ALLERGEN_LEVELS.filter(level => info[level].length > 0)
-    .map(level => `${LEVEL_LABELS[level]}: ${listAllergens(info[level])}`)
+const NOT_DECLARED = 'Allergens not declared';
+
+const describeLevels = (info: AllergenInfo, labels: Record<AllergenLevel, string>) =>
+  ALLERGEN_LEVELS.filter(level => info[level].length > 0)
+    .map(level => `${labels[level]}: ${listAllergens(info[level])}`)
     .join('. ');
+
+/** `Contains: Gluten (wheat), Milk. May contain: Peanuts`. An undeclared `info` never reads as "none". */
+export function describeAllergens(info: AllergenInfo): string {
+  if (!listsAny(info)) return info.none ? NONE_OF_THE_14 : NOT_DECLARED;
+  return describeLevels(info, LEVEL_LABELS);
+}
+
+/** `Adds: Milk. May add: Peanuts`. */
+export function describeOptionAllergens(info: AllergenInfo): string {
+  if (!listsAny(info)) return info.none ? ADDS_NONE_OF_THE_14 : NOT_DECLARED;
+  return describeLevels(info, OPTION_LEVEL_LABELS);
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { allergenChart } from './allergenChart';
+import { buildChartCells, buildChartSections } from './allergenChart';
 import { hasClash, isDeclared, listsAny, UNDECLARED } from './allergens';
 import {
   customerMenu,
@@ -81,15 +81,19 @@ it('counts a dish as clashing exactly when every way to order it does', () =>
     );
   }));
 
-it('charts a dish and each option, marking just the allergens that it lists', () =>
+it('charts a dish followed by each of its options', () =>
   forAnyItem(item => {
+    const [{ rows }] = buildChartSections(menuOf(item));
     const parts = [item, ...optionsOf(item)];
-    const [{ rows }] = allergenChart(menuOf(item));
-    expect(rows.map(row => row.id)).toEqual(parts.map(part => part.id));
-    for (const [index, { cells }] of rows.entries())
-      expect(cells.filter(cell => cell.marks.length > 0)).toEqual(
-        cells.filter(cell => hasClash(parts[index].allergens, [cell.allergen])),
-      );
+    expect(rows).toMatchObject(parts.map(({ id, allergens }) => ({ id, allergens })));
+  }));
+
+it('marks exactly the declared allergens in the chart cells', () =>
+  forAnyItem(({ allergens }) => {
+    const cells = buildChartCells(allergens);
+    expect(cells.filter(cell => cell.marks.length > 0)).toEqual(
+      cells.filter(cell => hasClash(allergens, [cell.allergen])),
+    );
   }));
 
 it.each([

@@ -3,13 +3,12 @@ import type { OrderLine } from '@trundle/shared/api/orders';
 import type { TradingSession } from '@trundle/shared/api/vendors';
 import { lineKey } from '@trundle/shared/orderLines';
 import { quantityOf, withLine, withoutLine } from './basketLines';
-import { checkBasket, withChange, type Basket, type BasketChange, type Offer } from './basketRules';
+import { checkBasket, isChangeToLine, type Basket, type Offer, type Removal } from './basketRules';
 import { personLeft } from './session';
 
 const initialState: { current: Basket | null } = { current: null };
 
 type Addition = Pick<Basket, 'vendor' | 'session'> & { line: OrderLine };
-type Removal = { vendorId: string; line: OrderLine; index: number };
 
 /** The same session again is left as it was first seen, so that a moved pitch is still pointed out. */
 function moveTo(basket: Basket, session: TradingSession) {
@@ -43,11 +42,14 @@ export const basketSlice = createSlice({
         basket.lines = withLine(withoutLine(basket.lines, key), line, index);
     },
     lineRemoved({ current: basket }, { payload: key }: PayloadAction<string>) {
-      if (basket) basket.lines = withoutLine(basket.lines, key);
+      if (!basket) return;
+      basket.lines = withoutLine(basket.lines, key);
+      basket.changes = basket.changes.filter(change => !isChangeToLine(change, key));
     },
-    removalUndone({ current: basket }, { payload }: PayloadAction<Removal>) {
-      if (basket?.vendor.id === payload.vendorId)
-        basket.lines = withLine(basket.lines, payload.line, payload.index);
+    removalUndone({ current: basket }, { payload: removal }: PayloadAction<Removal>) {
+      if (basket?.vendor.id !== removal.vendorId) return;
+      basket.lines = withLine(basket.lines, removal.line, removal.index);
+      basket.changes.push(...removal.changes);
     },
     sessionChosen({ current: basket }, { payload }: PayloadAction<TradingSession>) {
       if (basket) moveTo(basket, payload);
@@ -55,9 +57,6 @@ export const basketSlice = createSlice({
     offerReceived(state, { payload }: PayloadAction<Offer>) {
       if (state.current?.vendor.id === payload.vendor.id && state.current.lines.length > 0)
         state.current = checkBasket(current(state.current), payload);
-    },
-    changesFound({ current: basket }, { payload }: PayloadAction<BasketChange[]>) {
-      if (basket) basket.changes = payload.reduce(withChange, basket.changes);
     },
     changesAcknowledged({ current: basket }) {
       if (basket) basket.changes = [];
@@ -82,7 +81,6 @@ export const {
   removalUndone,
   sessionChosen,
   offerReceived,
-  changesFound,
   changesAcknowledged,
   basketReplaced,
   basketCleared,

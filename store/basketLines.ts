@@ -17,20 +17,25 @@ export function withLine(lines: readonly OrderLine[], line: OrderLine, index = l
   return lines.map(each => (each === equal ? { ...equal, qty } : each));
 }
 
-/** How many of a choice can join `lines`, and why no more. */
-export function roomFor(lines: readonly OrderLine[], item: MenuItem, optionIds: string[]) {
-  const key = lineKey({ itemId: item.id, optionIds });
-  const equal = quantityOf(lines.filter(line => lineKey(line) === key));
-  if (equal === 0 && lines.length >= LIMITS.linesPerOrder)
-    return { most: 0, why: `A basket holds up to ${LIMITS.linesPerOrder} different things` };
+const formatBasketCount = (count: number) =>
+  count > 0 ? `, with ${count} already in your basket` : '';
 
-  const taken = quantityOf(lines.filter(line => line.itemId === item.id));
-  const spare = Math.max(0, (item.portionsLeft ?? Infinity) - taken);
-  const inBasket = (count: number) => (count > 0 ? `, with ${count} already in your basket` : '');
-  return spare < LIMITS.quantity - equal
-    ? { most: spare, why: `Only ${item.portionsLeft} left${inBasket(taken)}` }
-    : {
-        most: LIMITS.quantity - equal,
-        why: `Up to ${LIMITS.quantity} in one order${inBasket(equal)}`,
-      };
+/** The largest quantity of `item` with `optionIds` that can be added to `lines`, and the reason to show. */
+export function getQuantityLimit(lines: readonly OrderLine[], item: MenuItem, optionIds: string[]) {
+  const key = lineKey({ itemId: item.id, optionIds });
+  const lineQuantity = quantityOf(lines.filter(line => lineKey(line) === key));
+  if (lineQuantity === 0 && lines.length >= LIMITS.linesPerOrder) {
+    const reason = `A basket holds up to ${LIMITS.linesPerOrder} different things`;
+    return { maxQuantity: 0, reason };
+  }
+
+  const itemQuantity = quantityOf(lines.filter(line => line.itemId === item.id));
+  const stockLimit = Math.max(0, (item.portionsLeft ?? Infinity) - itemQuantity);
+  const lineLimit = LIMITS.quantity - lineQuantity;
+  if (stockLimit < lineLimit) {
+    const reason = `Only ${item.portionsLeft} left${formatBasketCount(itemQuantity)}`;
+    return { maxQuantity: stockLimit, reason };
+  }
+  const reason = `Up to ${LIMITS.quantity} in one order${formatBasketCount(lineQuantity)}`;
+  return { maxQuantity: lineLimit, reason };
 }

@@ -1,4 +1,4 @@
-import { sameAllergens } from '@trundle/shared/allergens';
+import { addedAllergens, hasClash, sameAllergens, type Allergen } from '@trundle/shared/allergens';
 import type { LineChange, OrderChange } from '@trundle/shared/api/checkout';
 import type { IsoTime } from '@trundle/shared/api/common';
 import type { MenuItem } from '@trundle/shared/api/menu';
@@ -11,7 +11,7 @@ import { pitchOf, samePitch } from '@trundle/shared/trading';
 /** A change to a line carries that line as it was, since it may have left the basket. */
 export type BasketChange =
   | (LineChange & { line: OrderLine })
-  | Exclude<OrderChange, LineChange>
+  | Extract<OrderChange, { kind: 'fee' | 'pitch' }>
   | { kind: 'day'; was: IsoTime; now: IsoTime };
 
 /** Everything as the customer saw it, apart from `changes`, which they have yet to acknowledge. */
@@ -39,7 +39,7 @@ function isBackAsSeen(change: BasketChange) {
 }
 
 /** A thing that changes twice shows once: what the customer last accepted, beside what holds now. */
-export function withChange(waiting: BasketChange[], change: BasketChange): BasketChange[] {
+function withChange(waiting: BasketChange[], change: BasketChange): BasketChange[] {
   const lineHasGone = !('was' in change);
   const overtaken = waiting.filter(
     each => subjectOf(each) === subjectOf(change) && (lineHasGone || each.kind === change.kind),
@@ -71,3 +71,32 @@ export function checkBasket(basket: Basket, { vendor, sessions, items }: Offer):
 
   return { vendor, session, lines, changes: found.reduce(withChange, basket.changes) };
 }
+
+export const isChangeToLine = (change: BasketChange, key: string) =>
+  'line' in change && lineKey(change.line) === key;
+
+/** The lines to which an unacknowledged change adds one of the `avoided` allergens. */
+export function listNewlyClashingLines({ lines, changes }: Basket, avoided: readonly Allergen[]) {
+  const clashingChanges = changes.filter(
+    change =>
+      change.kind === 'allergens' && hasClash(addedAllergens(change.was, change.now), avoided),
+  );
+  return lines.filter(line =>
+    clashingChanges.some(change => isChangeToLine(change, lineKey(line))),
+  );
+}
+
+/** The state needed to restore a removed line, including its unacknowledged changes. */
+export interface Removal {
+  vendorId: string;
+  line: OrderLine;
+  index: number;
+  changes: BasketChange[];
+}
+
+export const createRemoval = (basket: Basket, line: OrderLine): Removal => ({
+  vendorId: basket.vendor.id,
+  line,
+  index: basket.lines.indexOf(line),
+  changes: basket.changes.filter(change => isChangeToLine(change, lineKey(line))),
+});

@@ -1,6 +1,5 @@
-import type { OrderChange } from '@trundle/shared/api/checkout';
 import { itemsOf } from '@trundle/shared/menuRules';
-import { changesFound, offerReceived, selectBasket } from './basket';
+import { offerReceived, selectBasket } from './basket';
 import type { Offer } from './basketRules';
 import type { Thunk } from './slices';
 import { vendorApi } from './vendorApi';
@@ -18,20 +17,10 @@ export const fetchOffer =
     return { vendor, sessions, items: itemsOf(menu) };
   };
 
-/**
- * Checks the basket against today's vendor and menu, and resolves with whether they could be reached.
- * Of the changes that an order was `refused` for, it keeps those that no menu shows: the ready time's.
- */
-export const refreshBasket =
-  (refused: readonly OrderChange[] = []): Thunk<Promise<boolean>> =>
-  async (dispatch, getState) => {
-    const basket = selectBasket(getState());
-    if (!basket) return true;
-    const offer = await dispatch(fetchOffer(basket.vendor.id)).catch(() => null);
-    if (offer) dispatch(offerReceived(offer));
-    const slots = refused.flatMap(each =>
-      each.kind === 'slot_lapsed' || each.kind === 'slot_full' ? [each] : [],
-    );
-    if (slots.length > 0) dispatch(changesFound(slots));
-    return offer !== null;
-  };
+/** Compares the basket with the current vendor and menu. A failed fetch leaves it unchanged. */
+export const refreshBasket = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  const basket = selectBasket(getState());
+  if (!basket) return;
+  const offer = await dispatch(fetchOffer(basket.vendor.id)).catch(() => null);
+  if (offer) dispatch(offerReceived(offer));
+};

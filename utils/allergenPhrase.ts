@@ -7,7 +7,4 @@ export const allergenPhrase = (info: AllergenInfo) =>
     .map(level => `${LEVEL_LABELS[level].toLowerCase()} ${listAllergens(info[level])}`)
     .join(' and ');
 
-/** For an option, where "None of the 14" could be taken to describe the whole dish. */
-export const ADDS_NONE = 'Adds none of the 14 allergens';
-
 export const onYourList = (clashes: AllergenInfo) => `On your list: ${allergenPhrase(clashes)}`;

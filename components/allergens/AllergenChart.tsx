@@ -1,8 +1,10 @@
+import type { ListRenderItem } from '@shopify/flash-list';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useMemo, type ReactNode } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { allergenChart, type ChartRow } from '@trundle/shared/allergenChart';
-import type { Allergen } from '@trundle/shared/allergens';
+import { buildChartSections, type ChartRow } from '@trundle/shared/allergenChart';
+import { listsAny, type Allergen } from '@trundle/shared/allergens';
 import type { Menu } from '@trundle/shared/api/menu';
 import { formatLondon } from '@trundle/shared/londonTime';
 import Fact from '../Fact';
@@ -19,30 +21,67 @@ interface Props {
   header?: ReactNode;
 }
 
-const COLUMNS = { id: 'columns' };
-const STICKY = [0];
+type ChartEntry =
+  | { type: 'columns'; id: string }
+  | { type: 'heading'; id: string; title: string }
+  | { type: 'row'; id: string; row: ChartRow };
 
-/** A whole menu by allergen. It scrolls itself. */
-export default function AllergenChart({ menu, avoided, onPressRow, header }: Props) {
-  const entries = useMemo<{ id: string; title?: string; row?: ChartRow }[]>(
-    () => [
-      COLUMNS,
-      ...allergenChart(menu).flatMap(({ id, title, rows }) => [
-        { id, title },
-        ...rows.map(row => ({ id: row.id, row })),
-      ]),
-    ],
-    [menu],
-  );
+const COLUMNS_ONLY: ChartEntry[] = [{ type: 'columns', id: 'columns' }];
+const STICKY_INDICES = [0];
+const NO_ALLERGENS: Allergen[] = [];
+
+function buildEntries(menu: Menu): ChartEntry[] {
+  const entries = [...COLUMNS_ONLY];
+  for (const { id, title, rows } of buildChartSections(menu)) {
+    entries.push({ type: 'heading', id, title });
+    for (const row of rows) entries.push({ type: 'row', id: row.id, row });
+  }
+  return entries;
+}
+
+const getEntryKey = (entry: ChartEntry) => entry.id;
+
+/** Rows with cells are recycled separately, so that their SVG stays mounted. */
+const getRecyclingType = (entry: ChartEntry) =>
+  entry.type === 'row' && listsAny(entry.row.allergens) ? 'rowWithCells' : entry.type;
+
+/** A scrolling list of every dish and option in `menu`, by allergen. */
+export default function AllergenChart({ menu, avoided = NO_ALLERGENS, onPressRow, header }: Props) {
+  const allEntries = useMemo(() => buildEntries(menu), [menu]);
+  // The rows follow in a second render, so that the screen's transition starts at once.
+  const entries = useDeferredValue(allEntries, COLUMNS_ONLY);
   const confirmedAt = menu.allergensConfirmedAt;
+
+  const renderEntry = useCallback<ListRenderItem<ChartEntry>>(
+    ({ item: entry, target }) => {
+      switch (entry.type) {
+        case 'row':
+          return <ChartLine row={entry.row} avoided={avoided} onPress={onPressRow} />;
+        case 'heading':
+          return (
+            <Text role="heading" aria-level={2} variant="heading" className="pb-1 pt-5">
+              {entry.title}
+            </Text>
+          );
+        case 'columns':
+          return (
+            <View className={target === 'StickyHeader' ? 'px-4' : undefined}>
+              <ChartColumns avoided={avoided} />
+            </View>
+          );
+      }
+    },
+    [avoided, onPressRow],
+  );
 
   return (
     <List
       data={entries}
       tabIndex={0}
-      keyExtractor={entry => entry.id}
-      getItemType={({ row, title }) => (row ? 'row' : title ? 'section' : 'columns')}
-      stickyHeaderIndices={STICKY}
+      keyExtractor={getEntryKey}
+      getItemType={getRecyclingType}
+      renderItem={renderEntry}
+      stickyHeaderIndices={STICKY_INDICES}
       ItemSeparatorComponent={null}
       ListHeaderComponent={
         <View className="gap-3 pb-3">
@@ -52,22 +91,9 @@ export default function AllergenChart({ menu, avoided, onPressRow, header }: Pro
               ? `Last confirmed ${formatLondon(confirmedAt, 'd MMMM yyyy')}`
               : 'Not yet confirmed by the vendor'}
           </Fact>
+          <Fact icon={Plus}>An option adds to its dish's allergens. It never takes one away.</Fact>
         </View>
       }
-      renderItem={({ item: { row, title }, target }) => {
-        if (row) return <ChartLine row={row} avoided={avoided} onPress={onPressRow} />;
-        if (!title)
-          return (
-            <View className={target === 'StickyHeader' ? 'px-4' : undefined}>
-              <ChartColumns avoided={avoided} />
-            </View>
-          );
-        return (
-          <Text role="heading" aria-level={2} variant="heading" className="pb-1 pt-5">
-            {title}
-          </Text>
-        );
-      }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Text as SvgText } from 'react-native-svg';
 import {
@@ -14,8 +15,8 @@ import ChartMark from './ChartMark';
 const WIDTH = 16;
 const HEIGHT = 80;
 
-/** The key and the column names. The names keep their size, since each row also says it all in words. */
-export default function ChartColumns({ avoided }: { avoided?: readonly Allergen[] }) {
+/** The legend and column labels. The labels ignore the font scale, because each row repeats them as text. */
+function ChartColumns({ avoided }: { avoided: readonly Allergen[] }) {
   return (
     <View aria-hidden className="gap-1 border-b border-rule-strong bg-paper pb-2">
       <View className="flex-row flex-wrap justify-end gap-x-3">
@@ -35,7 +36,7 @@ export default function ChartColumns({ avoided }: { avoided?: readonly Allergen[
               transform={`translate(12 ${HEIGHT}) rotate(-90)`}
               fontFamily="PlusJakartaSans-Bold"
               fontSize={12}
-              fill={avoided?.includes(allergen) ? tones.chilli : tones.ink}
+              fill={avoided.includes(allergen) ? tones.chilli : tones.ink}
             >
               {ALLERGEN_LABELS[allergen]}
             </SvgText>
@@ -45,3 +46,5 @@ export default function ChartColumns({ avoided }: { avoided?: readonly Allergen[
     </View>
   );
 }
+
+export default memo(ChartColumns);

@@ -1,57 +1,60 @@
-import clsx from 'clsx';
-import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { ChartRow } from '@trundle/shared/allergenChart';
-import { hasClash, isDeclared, listsAny, type Allergen } from '@trundle/shared/allergens';
-import { describeAllergens } from '@trundle/shared/allergenWords';
-import { ADDS_NONE } from '../../utils/allergenPhrase';
+import { isDeclared, listsAny, type Allergen } from '@trundle/shared/allergens';
+import { describeAllergens, describeOptionAllergens } from '@trundle/shared/allergenWords';
 import Icon from '../Icon';
 import Tap from '../Tap';
 import Text from '../Text';
-import ChartMark from './ChartMark';
+import ChartCells from './ChartCells';
+import ClashNote from './ClashNote';
 
 interface Props {
   row: ChartRow;
-  avoided?: readonly Allergen[];
+  avoided: readonly Allergen[];
   onPress?(row: ChartRow): void;
 }
 
-/** An undeclared row gets no cells, because empty ones would read as "none". */
-function ChartLine({ row, avoided = [], onPress }: Props) {
-  const { name, isOption, allergens, cells } = row;
-  const warns = !isDeclared(allergens) || hasClash(allergens, avoided);
+/**
+ * An option names its dish, which may be outside the viewport. An undeclared row has no cells,
+ * because empty cells would read as "none".
+ */
+function ChartLine({ row, avoided, onPress }: Props) {
+  const { name, itemName, isOption, allergens } = row;
+  const className = isOption ? 'gap-1.5 pb-3' : 'gap-1.5 border-t border-rule py-3';
   const content = (
-    <View className={clsx('gap-1.5 pb-3', !isOption && 'border-t border-rule pt-3')}>
-      <View className="flex-row gap-1.5">
-        {isOption && <Icon as={CornerDownRight} size={16} tone="muted" />}
-        <View className="flex-1">
-          <Text variant={isOption ? 'label' : 'strong'}>{name}</Text>
-          <Text variant="small" tone={warns ? 'chilli' : 'body'}>
-            {isOption && allergens.none ? ADDS_NONE : describeAllergens(allergens)}
-          </Text>
-        </View>
-        {onPress && <Icon as={Pencil} size={16} tone="muted" />}
+    <>
+      <View className={onPress ? 'pr-6' : undefined}>
+        <Text variant={isOption ? 'label' : 'strong'}>
+          {isOption ? `+ ${name}` : name}
+          {isOption && <Text variant="small"> on {itemName}</Text>}
+        </Text>
+        <Text variant="small" tone={isDeclared(allergens) ? 'body' : 'chilli'}>
+          {isOption ? describeOptionAllergens(allergens) : describeAllergens(allergens)}
+        </Text>
+        {onPress && (
+          <View className="absolute right-0 top-0.5">
+            <Icon as={Pencil} size={16} tone="muted" />
+          </View>
+        )}
       </View>
-      {listsAny(allergens) && (
-        <View aria-hidden className="flex-row gap-px">
-          {cells.map(({ allergen, marks: [mark] }) => (
-            <View
-              key={allergen}
-              className={clsx(
-                'h-6 flex-1 items-center justify-center',
-                avoided.includes(allergen) ? 'bg-chilli-tint' : 'bg-sunken',
-              )}
-            >
-              {mark && <ChartMark level={mark.level} avoided={avoided.includes(allergen)} />}
-            </View>
-          ))}
-        </View>
-      )}
+      <ClashNote info={allergens} avoided={avoided} />
+      {listsAny(allergens) && <ChartCells allergens={allergens} avoided={avoided} />}
+    </>
+  );
+  if (onPress) {
+    return (
+      <Tap onPress={() => onPress(row)} className={className}>
+        {content}
+      </Tap>
+    );
+  }
+  return (
+    <View accessible role="group" className={className}>
+      {content}
     </View>
   );
-  return onPress ? <Tap onPress={() => onPress(row)}>{content}</Tap> : content;
 }
 
 export default memo(ChartLine);

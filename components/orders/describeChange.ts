@@ -1,5 +1,5 @@
 import { distanceKm, formatDistance, shownKm } from '@trundle/shared/distance';
-import { formatDate, formatTime } from '@trundle/shared/londonTime';
+import { formatDate } from '@trundle/shared/londonTime';
 import { formatPence } from '@trundle/shared/money';
 import type { BasketChange } from '../../store/basketRules';
 import { lineName } from '../../utils/lineName';
@@ -47,11 +47,5 @@ export function describeChange(change: BasketChange): Words {
         ...both(change, pitch => pitch.placeLabel),
       };
     }
-    case 'slot_full':
-    case 'slot_lapsed':
-      return {
-        title: `${formatTime(change.was)} is ${change.kind === 'slot_full' ? 'now full' : 'no longer available'}`,
-        detail: 'Check the ready time before you pay',
-      };
   }
 }

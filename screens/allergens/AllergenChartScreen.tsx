@@ -1,4 +1,5 @@
 import AllergenChart from '../../components/allergens/AllergenChart';
+import Banner from '../../components/Banner';
 import Pending from '../../components/Pending';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
@@ -6,6 +7,7 @@ import { useOffer } from '../../hooks/useOffer';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { selectMyAllergens } from '../../store/myAllergens';
+import CallKitchenButton from '../common/CallKitchenButton';
 import KitchenStatement from '../common/KitchenStatement';
 import StaleMenuBanner from '../common/StaleMenuBanner';
 
@@ -22,6 +24,10 @@ export default function AllergenChartScreen({ route }: ScreenProps<'AllergenChar
             <Section title={offer.vendor.name}>
               <StaleMenuBanner query={query} />
               <KitchenStatement vendor={offer.vendor} />
+              <CallKitchenButton phone={offer.vendor.phone} />
+              {offer.items.length === 0 && (
+                <Banner tone="slate" title="This vendor has no dishes to chart yet" />
+              )}
             </Section>
           }
         />

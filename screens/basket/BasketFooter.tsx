@@ -1,35 +1,47 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { clashesWith, combineAllergens, listsAny } from '@trundle/shared/allergens';
 import { formatPence, totalsOf } from '@trundle/shared/money';
 import { amountProblem } from '@trundle/shared/orderCheck';
 import Button from '../../components/Button';
 import Text from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Basket } from '../../store/basketRules';
 import { selectOnline } from '../../store/connection';
+import { selectMyAllergens } from '../../store/myAllergens';
+import { allergenPhrase } from '../../utils/allergenPhrase';
 import { feeNote } from '../../utils/deliveryWords';
 import { takesOrders } from '../../utils/sessionChoice';
 
-export default function BasketFooter({
-  basket: { vendor, session, lines, changes },
-  now,
-}: {
-  basket: Basket;
-  now: number;
-}) {
+export default function BasketFooter({ basket, now }: { basket: Basket; now: number }) {
+  const { vendor, session, lines, changes } = basket;
   const navigation = useNavigation();
-  const online = useAppSelector(selectOnline);
+  const isOnline = useAppSelector(selectOnline);
+  const avoided = useAppSelector(selectMyAllergens);
   const totals = totalsOf(lines, 'collection', vendor.deliveryFeePence);
-  const problem =
-    changes.length > 0
-      ? 'Check what has changed first'
-      : amountProblem(totals, vendor.minOrderPence);
+  const clashes = clashesWith(combineAllergens(lines.map(line => line.allergens)), avoided);
   const fee = feeNote(vendor);
+
+  function getCheckoutBlocker() {
+    if (changes.length > 0) return 'Check what has changed first';
+    if (!takesOrders(vendor, session, now)) return 'Not available for this day and pitch';
+    if (!isOnline) return 'You need a connection to order';
+    return amountProblem(totals, vendor.minOrderPence) ?? undefined;
+  }
+  const blocker = getCheckoutBlocker();
+  useAnnouncement(useIsFocused() ? blocker : undefined);
+
   return (
     <>
-      {!!problem && (
-        <Text variant="label" tone="amber" aria-live="polite" maxFontSizeMultiplier={1.3}>
-          {problem}
+      {!!blocker && (
+        <Text variant="label" tone="amber" maxFontSizeMultiplier={1.3}>
+          {blocker}
+        </Text>
+      )}
+      {!blocker && listsAny(clashes) && (
+        <Text variant="label" tone="chilli" maxFontSizeMultiplier={1.3}>
+          This order {allergenPhrase(clashes)}
         </Text>
       )}
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
@@ -45,7 +57,7 @@ export default function BasketFooter({
         </View>
         <Button
           label="Checkout"
-          disabled={!online || !!problem || !takesOrders(vendor, session, now)}
+          disabled={!!blocker}
           onPress={() => navigation.navigate('Checkout')}
           className="grow"
         />

@@ -15,13 +15,13 @@ import { lineName } from '../../utils/lineName';
 
 interface Props {
   line: OrderLine;
-  most: number;
-  /** Left out when there are no options to change. */
+  maxQuantity: number;
+  /** Omitted when the item has no options. */
   onEdit?(): void;
   onRemove(): void;
 }
 
-export default function BasketLine({ line, most, onEdit, onRemove }: Props) {
+export default function BasketLine({ line, maxQuantity, onEdit, onRemove }: Props) {
   const dispatch = useAppDispatch();
   const avoided = useAppSelector(selectMyAllergens);
   const name = lineName(line);
@@ -34,7 +34,7 @@ export default function BasketLine({ line, most, onEdit, onRemove }: Props) {
             label={name}
             value={line.qty}
             min={1}
-            max={most}
+            max={maxQuantity}
             onChange={qty => dispatch(lineEdited({ key: lineKey(line), line: { ...line, qty } }))}
           />
           <View className="flex-1" />

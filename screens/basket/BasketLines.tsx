@@ -7,61 +7,59 @@ import { LIMITS } from '@trundle/shared/limits';
 import { lineKey } from '@trundle/shared/orderLines';
 import Button from '../../components/Button';
 import RowGroup from '../../components/RowGroup';
-import { useToast } from '../../components/Toast';
 import { useAppDispatch } from '../../hooks/useStore';
-import { lineEdited, lineRemoved, removalUndone } from '../../store/basket';
-import { roomFor, withoutLine } from '../../store/basketLines';
-import type { Basket } from '../../store/basketRules';
+import { lineEdited } from '../../store/basket';
+import { getQuantityLimit, withoutLine } from '../../store/basketLines';
+import type { Basket, Removal } from '../../store/basketRules';
 import ItemSheet from '../item/ItemSheet';
 import BasketLine from './BasketLine';
+import RemovedLine from './RemovedLine';
 
-/** `items` is today's menu, without which a line's options cannot be changed. */
-export default function BasketLines({
-  basket: { vendor, session, lines },
-  items,
-}: {
+interface Props {
   basket: Basket;
+  /** The current menu. Options are not editable until it has loaded. */
   items?: MenuItem[];
-}) {
+  removal?: Removal;
+  onRemove(line: OrderLine): void;
+  onUndoRemoval(): void;
+}
+
+export default function BasketLines({ basket, items, removal, onRemove, onUndoRemoval }: Props) {
+  const { vendor, session, lines } = basket;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const toast = useToast();
-  const [editing, setEditing] = useState<{ item: MenuItem; edited: OrderLine }>();
+  const [editing, setEditing] = useState<{ item: MenuItem; line: OrderLine }>();
 
-  function remove(line: OrderLine, index: number) {
-    dispatch(lineRemoved(lineKey(line)));
-    toast({
-      message: `${line.itemName} removed`,
-      action: {
-        label: 'Undo',
-        onPress: () => dispatch(removalUndone({ vendorId: vendor.id, line, index })),
-      },
-    });
+  function updateLine(line: OrderLine) {
+    if (editing) dispatch(lineEdited({ key: lineKey(editing.line), line }));
+    setEditing(undefined);
   }
 
-  function update(line: OrderLine) {
-    if (editing) dispatch(lineEdited({ key: lineKey(editing.edited), line }));
-    setEditing(undefined);
+  function renderLine(line: OrderLine) {
+    const key = lineKey(line);
+    const item = items?.find(({ id }) => id === line.itemId);
+    const limit = item && getQuantityLimit(withoutLine(lines, key), item, line.optionIds);
+    return (
+      <BasketLine
+        key={key}
+        line={line}
+        maxQuantity={limit?.maxQuantity ?? LIMITS.quantity}
+        onEdit={item?.groups.length ? () => setEditing({ item, line }) : undefined}
+        onRemove={() => onRemove(line)}
+      />
+    );
+  }
+
+  const rows = lines.map(renderLine);
+  if (removal) {
+    const removedRow = <RemovedLine key="removed" line={removal.line} onUndo={onUndoRemoval} />;
+    rows.splice(removal.index, 0, removedRow);
   }
 
   return (
     <>
       <RowGroup>
-        {lines.map((line, index) => {
-          const key = lineKey(line);
-          const item = items?.find(each => each.id === line.itemId);
-          return (
-            <BasketLine
-              key={key}
-              line={line}
-              most={
-                item ? roomFor(withoutLine(lines, key), item, line.optionIds).most : LIMITS.quantity
-              }
-              onEdit={item?.groups.length ? () => setEditing({ item, edited: line }) : undefined}
-              onRemove={() => remove(line, index)}
-            />
-          );
-        })}
+        {rows}
         <Button
           look="quiet"
           icon={Plus}
@@ -73,9 +71,10 @@ export default function BasketLines({
       </RowGroup>
       {editing && items && (
         <ItemSheet
-          {...editing}
+          item={editing.item}
+          editedLine={editing.line}
           vendor={vendor}
-          onChosen={update}
+          onSubmit={updateLine}
           onClose={() => setEditing(undefined)}
         />
       )}

@@ -12,28 +12,37 @@ import { sessionChosen } from '../../store/basket';
 import { deliveryTerms } from '../../utils/deliveryWords';
 import AllergenList from '../common/AllergenList';
 import BasketChanges from '../common/BasketChanges';
+import CallKitchenButton from '../common/CallKitchenButton';
 import KitchenStatement from '../common/KitchenStatement';
 import SessionStrip from '../common/SessionStrip';
 import StaleMenuBanner from '../common/StaleMenuBanner';
 import BasketFooter from './BasketFooter';
 import BasketLines from './BasketLines';
 import EmptyBasket from './EmptyBasket';
+import RemovedLine from './RemovedLine';
+import { useLineRemoval } from './useLineRemoval';
 
 export default function BasketScreen() {
   const dispatch = useAppDispatch();
   const { basket, offer, query } = useCheckedBasket();
+  const { removal, removeLine, undoRemoval } = useLineRemoval(basket);
   const now = useNow();
-  const page = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const changeCount = basket?.changes.length;
 
   useEffect(() => {
-    if (changeCount) page.current?.scrollTo({ y: 0, animated: false });
+    if (changeCount) scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [changeCount]);
 
   if (!basket?.lines.length) {
     return (
       <Screen title="Basket">
         <BasketChanges />
+        {removal && (
+          <Card flush className="px-4">
+            <RemovedLine line={removal.line} onUndo={undoRemoval} />
+          </Card>
+        )}
         <EmptyBasket vendor={basket?.vendor} />
       </Screen>
     );
@@ -41,7 +50,11 @@ export default function BasketScreen() {
 
   const { vendor, session, lines } = basket;
   return (
-    <Screen title="Basket" scrollRef={page} footer={<BasketFooter basket={basket} now={now} />}>
+    <Screen
+      title="Basket"
+      scrollRef={scrollRef}
+      footer={<BasketFooter basket={basket} now={now} />}
+    >
       <StaleMenuBanner query={query} />
       <BasketChanges />
       <View className="flex-row items-center gap-3">
@@ -57,15 +70,22 @@ export default function BasketScreen() {
         offer={offer ?? { vendor, sessions: [session] }}
         session={session}
         now={now}
-        onChoose={picked => dispatch(sessionChosen(picked))}
+        onChoose={selected => dispatch(sessionChosen(selected))}
       />
-      <BasketLines basket={basket} items={offer?.items} />
+      <BasketLines
+        basket={basket}
+        items={offer?.items}
+        removal={removal}
+        onRemove={removeLine}
+        onUndoRemoval={undoRemoval}
+      />
       <Card>
         <AllergenList
           title="Allergens in this order"
           info={combineAllergens(lines.map(line => line.allergens))}
         />
         <KitchenStatement vendor={vendor} />
+        <CallKitchenButton phone={vendor.phone} />
       </Card>
     </Screen>
   );

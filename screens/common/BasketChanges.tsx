@@ -1,26 +1,42 @@
 import { View } from 'react-native';
+import { lineKey } from '@trundle/shared/orderLines';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ChangeList from '../../components/orders/ChangeList';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { changesAcknowledged, selectBasket } from '../../store/basket';
+import { changesAcknowledged, lineRemoved, selectBasket } from '../../store/basket';
+import { listNewlyClashingLines } from '../../store/basketRules';
 import { selectMyAllergens } from '../../store/myAllergens';
+import { lineName } from '../../utils/lineName';
 
-/** The changes that stand between the customer and paying. The button is under them, so they are passed on the way. */
-export default function BasketChanges({
-  title = 'Something has changed since you chose',
-}: {
+interface Props {
   title?: string;
-}) {
+}
+
+/** The unacknowledged changes that block payment. For a newly clashing line, removal is the primary action. */
+export default function BasketChanges({ title = 'Something has changed since you chose' }: Props) {
   const dispatch = useAppDispatch();
-  const changes = useAppSelector(state => selectBasket(state)?.changes);
+  const basket = useAppSelector(selectBasket);
   const avoided = useAppSelector(selectMyAllergens);
-  if (!changes?.length) return null;
+  if (!basket?.changes.length) return null;
+
+  const clashingLines = listNewlyClashingLines(basket, avoided);
   return (
     <View role="region" aria-label="What has changed" className="gap-3">
       <Banner tone="amber" title={title} />
-      <ChangeList changes={changes} avoided={avoided} />
-      <Button label="Accept changes" onPress={() => dispatch(changesAcknowledged())} />
+      <ChangeList changes={basket.changes} avoided={avoided} />
+      {clashingLines.map(line => (
+        <Button
+          key={lineKey(line)}
+          label={`Take out ${lineName(line)}`}
+          onPress={() => dispatch(lineRemoved(lineKey(line)))}
+        />
+      ))}
+      <Button
+        label="Accept changes"
+        look={clashingLines.length > 0 ? 'secondary' : 'primary'}
+        onPress={() => dispatch(changesAcknowledged())}
+      />
     </View>
   );
 }

@@ -3,19 +3,19 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { hidingChosen, selectHideClashes } from '../../store/myAllergens';
 import { countOf } from '../../utils/countOf';
 
-/** `hidden` is how many dishes this hides on the menu in view, if there is one. */
-export default function HideClashesRow({ hidden }: { hidden?: number }) {
+/** `hiddenCount` is the number of dishes filtered out of the visible menu, if the filter is applied. */
+export default function HideClashesRow({ hiddenCount }: { hiddenCount?: number }) {
   const dispatch = useAppDispatch();
-  const hiding = useAppSelector(selectHideClashes);
+  const hideClashes = useAppSelector(selectHideClashes);
   return (
     <SwitchRow
       title="Hide dishes with these"
       detail={
-        hiding && hidden !== undefined
-          ? `${countOf(hidden, 'dish', 'dishes')} hidden`
-          : 'Includes “may contain”'
+        hiddenCount === undefined
+          ? 'Includes “may contain”'
+          : `${countOf(hiddenCount, 'dish', 'dishes')} hidden`
       }
-      value={hiding}
+      value={hideClashes}
       onChange={value => dispatch(hidingChosen(value))}
     />
   );

@@ -6,10 +6,9 @@ import OfflineBanner from './OfflineBanner';
 
 const DETAIL = 'Prices and allergens may have changed. We check them again before you pay.';
 
-/** Says when what is on show could not be checked against today's menu. */
+/** Warns that the displayed menu or basket is cached, because the device is offline or `query` failed. */
 export default function StaleMenuBanner({ query }: { query: OfferQuery }) {
-  if (!useAppSelector(selectOnline))
-    return <OfflineBanner detail={`You need a connection to order. ${DETAIL}`} />;
+  if (!useAppSelector(selectOnline)) return <OfflineBanner detail={DETAIL} />;
   if (!query.error || query.isFetching) return null;
   return (
     <Banner

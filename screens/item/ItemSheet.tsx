@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import type { MenuItem } from '@trundle/shared/api/menu';
 import type { OrderLine } from '@trundle/shared/api/orders';
 import type { Vendor } from '@trundle/shared/api/vendors';
@@ -10,46 +10,61 @@ import Card from '../../components/Card';
 import Sheet from '../../components/Sheet';
 import Stepper from '../../components/Stepper';
 import Text from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useClashQuestion } from '../../hooks/useClashQuestion';
 import { useDishChoice } from '../../hooks/useDishChoice';
 import AllergenList from '../common/AllergenList';
-import KitchenStatement from '../common/KitchenStatement';
+import ItemAllergens from './ItemAllergens';
 import OptionChoices from './OptionChoices';
 
 interface Props {
   item: MenuItem;
   vendor: Vendor;
-  /** The basket line being changed, when it is not a new one. */
-  edited?: OrderLine;
-  /** The dish can be read, but the vendor is not taking orders. */
-  shut?: boolean;
-  onChosen(line: OrderLine): void | Promise<void>;
+  /** The basket line being edited. Omitted when adding a line. */
+  editedLine?: OrderLine;
+  /** The vendor is not taking orders, so the item can be read but not added. */
+  isClosed?: boolean;
+  onSubmit(line: OrderLine): void | Promise<void>;
   onClose(): void;
 }
 
-export default function ItemSheet({ item, vendor, edited, shut, onChosen, onClose }: Props) {
-  const { line, most, ready, hint, setQuantity, toggle } = useDishChoice(item, edited);
-  const mayAdd = useClashQuestion();
-  const submitting = useRef(false);
-  const { height } = useWindowDimensions();
-  const [tooTall, setTooTall] = useState(false);
+/** Above this fraction of the window height, the combined list moves from the footer to the scroll view. */
+const MAX_PINNED_HEIGHT_RATIO = 0.2;
 
-  async function submit() {
-    if (submitting.current) return;
-    submitting.current = true;
-    if (await mayAdd(line, edited)) await onChosen(line);
-    submitting.current = false;
+export default function ItemSheet({
+  item,
+  vendor,
+  editedLine,
+  isClosed,
+  onSubmit,
+  onClose,
+}: Props) {
+  const { line, maxQuantity, isValid, hint, setQuantity, onToggle } = useDishChoice(
+    item,
+    editedLine,
+  );
+  const confirmClashes = useClashQuestion();
+  const isSubmitting = useRef(false);
+  const { height: windowHeight } = useWindowDimensions();
+  const [isListPinned, setIsListPinned] = useState(true);
+
+  async function submitLine() {
+    if (isSubmitting.current) return;
+    isSubmitting.current = true;
+    if (await confirmClashes(line, editedLine)) await onSubmit(line);
+    isSubmitting.current = false;
   }
 
-  // It stays beside the button, unless it would crowd out the options. It is never cut short.
-  const combined = item.groups.length > 0 && (
-    <View
-      onLayout={({ nativeEvent: { layout } }) => layout.height > height / 5 && setTooTall(true)}
-    >
-      <AllergenList live title="Allergens with your choices" info={line.allergens} />
-    </View>
+  function unpinTallList({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height > windowHeight * MAX_PINNED_HEIGHT_RATIO) setIsListPinned(false);
+  }
+
+  const hasOptions = item.groups.length > 0;
+  const combinedList = (
+    <AllergenList live title="Allergens with your choices" info={line.allergens} />
   );
-  const note = shut ? MESSAGES.notTakingOrders : hint;
+  const footerHint = isClosed ? MESSAGES.notTakingOrders : hint;
+  useAnnouncement(footerHint);
 
   return (
     <Sheet
@@ -57,41 +72,46 @@ export default function ItemSheet({ item, vendor, edited, shut, onChosen, onClos
       onClose={onClose}
       footer={
         <>
-          {!tooTall && combined}
+          {hasOptions && isListPinned && <View onLayout={unpinTallList}>{combinedList}</View>}
+          {!!footerHint && (
+            <Text variant="label" tone="amber" maxFontSizeMultiplier={1.3}>
+              {footerHint}
+            </Text>
+          )}
           <View className="flex-row flex-wrap items-center justify-center gap-x-3 gap-y-2">
-            <Stepper label="quantity" value={line.qty} min={1} max={most} onChange={setQuantity} />
+            <Stepper
+              label="quantity"
+              value={line.qty}
+              min={1}
+              max={maxQuantity}
+              onChange={setQuantity}
+            />
             <Button
-              label={`${edited ? 'Update' : 'Add'} ${formatPence(linePence(line))}`}
-              disabled={shut || !ready}
-              onPress={submit}
+              label={`${editedLine ? 'Update' : 'Add'} ${formatPence(linePence(line))}`}
+              disabled={isClosed || !isValid}
+              onPress={submitLine}
               className="grow"
             />
           </View>
-          {!!note && (
-            <Text variant="small" tone="body" aria-live="polite" className="text-center">
-              {note}
-            </Text>
-          )}
         </>
       }
     >
       {!!item.description && <Text>{item.description}</Text>}
-      <Card>
-        <AllergenList
-          title={combined ? 'Allergens before your choices' : 'Allergens'}
-          info={item.allergens}
-        />
-        <KitchenStatement vendor={vendor} />
-      </Card>
+      <ItemAllergens item={item} vendor={vendor} />
       {item.groups.map(group => (
-        <OptionChoices key={group.id} group={group} chosen={line.optionIds} onToggle={toggle} />
+        <OptionChoices
+          key={group.id}
+          group={group}
+          selectedIds={line.optionIds}
+          onToggle={onToggle}
+        />
       ))}
-      {combined && (
+      {hasOptions && (
         <Text variant="small">
           Choices only add to the list. Leaving something out doesn't take its allergen away.
         </Text>
       )}
-      {tooTall && <Card>{combined}</Card>}
+      {!isListPinned && <Card>{combinedList}</Card>}
     </Sheet>
   );
 }

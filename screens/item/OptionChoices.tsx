@@ -15,19 +15,20 @@ import OptionRow from './OptionRow';
 
 interface Props {
   group: OptionGroup;
-  chosen: readonly string[];
+  selectedIds: readonly string[];
   onToggle(group: OptionGroup, id: string): void;
 }
 
-export default function OptionChoices({ group, chosen, onToggle }: Props) {
+export default function OptionChoices({ group, selectedIds, onToggle }: Props) {
   const avoided = useAppSelector(selectMyAllergens);
-  const [hiding, setHiding] = useState(useAppSelector(selectHideClashes));
-  const count = group.options.filter(({ id }) => chosen.includes(id)).length;
-  const shown = group.options.filter(
-    ({ id, allergens }) => !hiding || chosen.includes(id) || !hasClash(allergens, avoided),
+  const [hideClashes, setHideClashes] = useState(useAppSelector(selectHideClashes));
+  const selectedCount = group.options.filter(({ id }) => selectedIds.includes(id)).length;
+  const visibleOptions = group.options.filter(
+    ({ id, allergens }) =>
+      !hideClashes || selectedIds.includes(id) || !hasClash(allergens, avoided),
   );
-  const hidden = group.options.length - shown.length;
-  const full = group.maxChoices > 1 && count >= group.maxChoices;
+  const hiddenCount = group.options.length - visibleOptions.length;
+  const isGroupFull = group.maxChoices > 1 && selectedCount >= group.maxChoices;
 
   return (
     <View
@@ -39,31 +40,31 @@ export default function OptionChoices({ group, chosen, onToggle }: Props) {
         <Text role="heading" aria-level={3} variant="heading">
           {group.name}
         </Text>
-        <Badge label={describeChoiceLimits(group)} solid={count < group.minChoices} />
+        <Badge label={describeChoiceLimits(group)} solid={selectedCount < group.minChoices} />
       </View>
       <RowGroup>
-        {shown.map(option => (
+        {visibleOptions.map(option => (
           <OptionRow
             key={option.id}
             group={group}
             option={option}
             avoided={avoided}
-            checked={chosen.includes(option.id)}
-            full={full}
+            checked={selectedIds.includes(option.id)}
+            isGroupFull={isGroupFull}
             onToggle={onToggle}
           />
         ))}
-        {hidden > 0 && (
+        {hiddenCount > 0 && (
           <View className="flex-row items-center gap-3 py-1">
             <Text variant="small" className="flex-1">
-              {countOf(hidden, 'option')} hidden for your allergens
+              {countOf(hiddenCount, 'option')} hidden for your allergens
             </Text>
             <Button
               look="quiet"
               size="small"
               label="Show"
               spokenLabel={`Show all of ${group.name}`}
-              onPress={() => setHiding(false)}
+              onPress={() => setHideClashes(false)}
             />
           </View>
         )}

@@ -20,10 +20,11 @@ export default function AddSheet({ offer, item, sessionId, onClose }: Props) {
   const addToBasket = useAddToBasket();
   const { session, now } = useChosenSession(offer, sessionId);
 
-  async function add(line: OrderLine) {
-    const agreed = session && (await addToBasket(offer.vendor, session, line));
-    if (!agreed) return;
-    if (agreed.id !== session.id) navigation.setParams({ sessionId: agreed.id });
+  async function addLine(line: OrderLine) {
+    if (!session) return;
+    const basketSession = await addToBasket(offer, session, line);
+    if (!basketSession) return;
+    if (basketSession.id !== session.id) navigation.setParams({ sessionId: basketSession.id });
     onClose();
   }
 
@@ -31,8 +32,8 @@ export default function AddSheet({ offer, item, sessionId, onClose }: Props) {
     <ItemSheet
       item={item}
       vendor={offer.vendor}
-      shut={!session || !takesOrders(offer.vendor, session, now)}
-      onChosen={add}
+      isClosed={!session || !takesOrders(offer.vendor, session, now)}
+      onSubmit={addLine}
       onClose={onClose}
     />
   );

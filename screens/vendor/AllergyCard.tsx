@@ -14,9 +14,15 @@ import { selectMyAllergens } from '../../store/myAllergens';
 import HideClashesRow from '../common/HideClashesRow';
 import KitchenStatement from '../common/KitchenStatement';
 
-export default function AllergyCard({ vendor, hidden }: { vendor: Vendor; hidden: number }) {
+interface Props {
+  vendor: Vendor;
+  /** Undefined while clashing dishes are shown. */
+  hiddenCount: number | undefined;
+}
+
+export default function AllergyCard({ vendor, hiddenCount }: Props) {
   const navigation = useNavigation();
-  const call = useCall();
+  const callNumber = useCall();
   const avoided = useAppSelector(selectMyAllergens);
   return (
     <RowGroup>
@@ -25,7 +31,7 @@ export default function AllergyCard({ vendor, hidden }: { vendor: Vendor; hidden
         detail={listAllergens(avoided) || 'Choose yours, and we mark them on the menu'}
         onPress={() => navigation.navigate('MyAllergens')}
       />
-      {avoided.length > 0 && <HideClashesRow hidden={hidden} />}
+      {avoided.length > 0 && <HideClashesRow hiddenCount={hiddenCount} />}
       <View className="pt-3">
         <KitchenStatement vendor={vendor} />
         <View className="-mx-2 flex-row flex-wrap justify-between">
@@ -42,7 +48,7 @@ export default function AllergyCard({ vendor, hidden }: { vendor: Vendor; hidden
             icon={Phone}
             label={formatPhone(vendor.phone)}
             spokenLabel={`Call ${formatPhone(vendor.phone)}`}
-            onPress={() => call(vendor.phone)}
+            onPress={() => callNumber(vendor.phone)}
           />
         </View>
       </View>

@@ -1,30 +1,48 @@
+import { createContext, memo, useContext } from 'react';
 import { View } from 'react-native';
 import Chip from '../../components/Chip';
 import Strip from '../../components/Strip';
-import type { MenuStop } from './useMenuPlace';
+import type { SectionAnchor } from '../../utils/menuEntries';
 
-interface Props {
-  sections: MenuStop[];
-  currentId: string | undefined;
-  /** Held at the top, where it is drawn outside the list's gutters. */
-  stuck: boolean;
-  onJump(section: MenuStop): void;
+/** A context rather than a prop, so that scrolling into another section does not re-render the list. */
+export const CurrentSectionId = createContext<string | undefined>(undefined);
+
+interface ChipProps {
+  anchor: SectionAnchor;
+  isCurrent: boolean;
+  onJump(anchor: SectionAnchor): void;
 }
 
-export default function SectionBar({ sections, currentId, stuck, onJump }: Props) {
+const SectionChip = memo(function SectionChip({ anchor, isCurrent, onJump }: ChipProps) {
   return (
-    <View className={stuck ? 'border-b border-rule bg-paper py-2' : '-mx-4 pt-2'}>
-      <Strip items={sections} currentId={currentId}>
-        {(section, current) => (
-          <Chip
-            role="button"
-            label={section.title}
-            spokenLabel={`Go to ${section.title}`}
-            selected={current}
-            onPress={() => onJump(section)}
-          />
+    <Chip
+      role="button"
+      label={anchor.title}
+      spokenLabel={`Go to ${anchor.title}`}
+      selected={isCurrent}
+      onPress={() => onJump(anchor)}
+    />
+  );
+});
+
+interface Props {
+  anchors: SectionAnchor[];
+  /** The sticky copy is rendered outside the list's horizontal padding. */
+  isSticky: boolean;
+  onJump(anchor: SectionAnchor): void;
+}
+
+function SectionBar({ anchors, isSticky, onJump }: Props) {
+  const currentId = useContext(CurrentSectionId);
+  return (
+    <View className={isSticky ? 'border-b border-rule bg-paper py-2' : '-mx-4 pt-2'}>
+      <Strip items={anchors} currentId={currentId}>
+        {(anchor, isCurrent) => (
+          <SectionChip anchor={anchor} isCurrent={isCurrent} onJump={onJump} />
         )}
       </Strip>
     </View>
   );
 }
+
+export default memo(SectionBar);

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { allergenChart } from '@trundle/shared/allergenChart';
+import { buildChartCells, buildChartSections, type ChartRow } from '@trundle/shared/allergenChart';
 import { ALLERGEN_LABELS } from '@trundle/shared/allergens';
-import { LEVEL_LABELS, NONE_OF_THE_14 } from '@trundle/shared/allergenWords';
+import { ADDS_NONE_OF_THE_14, LEVEL_LABELS, NONE_OF_THE_14 } from '@trundle/shared/allergenWords';
 import { formatPhone } from '@trundle/shared/fields/contact';
 import { formatLondon } from '@trundle/shared/londonTime';
 import { customerMenu } from '@trundle/shared/menuRules';
@@ -9,7 +9,13 @@ import { VendorsService } from '../vendors/vendors.service';
 import { renderAllergenChart } from './allergen-chart.template';
 import { MenusService } from './menus.service';
 
-const longDate = (instant: string) => formatLondon(instant, 'd MMMM yyyy');
+const formatLongDate = (instant: string) => formatLondon(instant, 'd MMMM yyyy');
+
+const buildTableRow = (row: ChartRow) => ({
+  ...row,
+  cells: buildChartCells(row.allergens),
+  noneLabel: row.isOption ? ADDS_NONE_OF_THE_14 : NONE_OF_THE_14,
+});
 
 @Injectable()
 export class AllergenChartService {
@@ -18,18 +24,20 @@ export class AllergenChartService {
     private readonly menus: MenusService,
   ) {}
 
-  async page(vendorId: string): Promise<string> {
+  async renderPage(vendorId: string): Promise<string> {
     const { vendor, now } = await this.vendors.detail(vendorId);
     const menu = customerMenu(await this.menus.getFullMenu(vendorId));
     return renderAllergenChart({
       vendor,
       phone: formatPhone(vendor.phone),
-      confirmedOn: menu.allergensConfirmedAt && longDate(menu.allergensConfirmedAt),
-      today: longDate(now),
-      sections: allergenChart(menu),
+      confirmedOn: menu.allergensConfirmedAt && formatLongDate(menu.allergensConfirmedAt),
+      today: formatLongDate(now),
+      sections: buildChartSections(menu).map(({ title, rows }) => ({
+        title,
+        rows: rows.map(buildTableRow),
+      })),
       columns: ALLERGEN_LABELS,
       levels: LEVEL_LABELS,
-      none: NONE_OF_THE_14,
     });
   }
 }

@@ -19,7 +19,7 @@ const STYLE = `
   .contains { background: #fbdcd3 }
   .mayContain { background: #fff3cf }
   .contains b::before { content: '●'; display: block }
-  .mayContain b::before { content: '△'; display: block }
+  .mayContain b::before { content: '○'; display: block }
   @media screen { body { padding: 16px } }
 `;
 
@@ -51,7 +51,7 @@ export const renderAllergenChart = Handlebars.compile(`<!doctype html>
       <tr class="section"><th colspan="15" scope="rowgroup">{{title}}</th></tr>
       {{#each rows}}
       <tr{{#if isOption}} class="option"{{/if}}>
-        <th scope="row">{{#if isOption}}+ {{/if}}{{name}}{{#if allergens.none}}<small>{{@root.none}}</small>{{/if}}</th>
+        <th scope="row">{{#if isOption}}+ {{/if}}{{name}}{{#if isOption}}<small>Option on {{itemName}}</small>{{/if}}{{#if allergens.none}}<small>{{noneLabel}}</small>{{/if}}</th>
         {{#each cells}}<td>{{#each marks}}<span class="{{level}}"><b>{{lookup @root.levels level}}</b> {{kinds}}</span>{{/each}}</td>{{/each}}
       </tr>
       {{/each}}

@@ -26,7 +26,7 @@ export class MenusController {
     @IdParam() id: string,
     @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<string> {
-    const page = await this.charts.page(id);
+    const page = await this.charts.renderPage(id);
     // Set only now, since a refusal is JSON.
     reply.type('text/html; charset=utf-8');
     return page;

@@ -77,9 +77,15 @@ describe('the allergen chart', () => {
         Peanuts: 'May contain',
         'Tree nuts': 'Contains pistachio May contain walnut, others not named',
       },
-      '+ Cream': { Milk: 'Contains' },
+      '+ Cream Option on Baklava': { Milk: 'Contains' },
       'Tea None of the 14 allergens': {},
     });
+  });
+
+  it('does not describe an option as having none of the 14 allergens', async () => {
+    const trader = await setUpTrader(await server.signedIn());
+    const rowHeadings = Object.keys(readTable(await chartOf(trader)));
+    expect(rowHeadings).toContain('+ Guacamole Option on Taco Adds none of the 14 allergens');
   });
 
   it('keeps markup as text', async () => {

@@ -9,14 +9,14 @@ export async function openVendor(phone: Phone, name = 'Taco Trike') {
   await expect(phone.button('Allergen chart')).toBeVisible();
 }
 
-export const dishRow = (phone: Phone, name: string) => phone.button(startingWith(name));
+export const getDishRow = (phone: Phone, name: string) => phone.button(startingWith(name));
 
-export const optionRow = (phone: Phone, name: string) =>
+export const getOptionRow = (phone: Phone, name: string) =>
   phone.role('checkbox', startingWith(name)).or(phone.role('radio', startingWith(name)));
 
 /** From the vendor's menu. Gives the item sheet. */
 export async function openDish(phone: Phone, name: string) {
-  await dishRow(phone, name).click();
+  await getDishRow(phone, name).click();
   const sheet = phone.role('dialog', name);
   await expect(sheet).toBeVisible();
   return sheet;
@@ -35,7 +35,7 @@ export async function addDish(
   { options = [], qty = 1, answer }: Choice = {},
 ) {
   const sheet = await openDish(phone, name);
-  for (const option of options) await optionRow(phone, option).click();
+  for (const option of options) await getOptionRow(phone, option).click();
   for (let count = 1; count < qty; count++) await phone.tap('Increase quantity');
   await phone.tap(/^Add £/);
   if (answer) await phone.tap(answer);
@@ -66,4 +66,13 @@ export async function avoidAllergens(phone: Phone, ...labels: string[]) {
   await phone.tap('Done');
 }
 
-export const basketChanges = (phone: Phone) => phone.role('region', 'What has changed');
+export const getBasketChanges = (phone: Phone) => phone.role('region', 'What has changed');
+
+/** `lineName` includes the options: "Taco with Satay". */
+export const getBasketLine = (phone: Phone, lineName: string) => phone.role('group', lineName);
+
+/** The item sheet's list of the dish's allergens combined with those of the selected options. */
+export const getCombinedAllergens = (phone: Phone) =>
+  phone.role('status', 'Allergens with your choices');
+
+export const toggleHideClashes = (phone: Phone) => phone.role('switch', /^Hide dishes/).click();
