@@ -1,5 +1,14 @@
 import Handlebars from 'handlebars';
 
+/** `allergens` and `corrections` follow `notes`, and are emphasised in the HTML. */
+interface MailRow {
+  label: string;
+  value?: string;
+  notes?: string[];
+  allergens?: string;
+  corrections?: string[];
+}
+
 /** Every part is plain text, shown in this order under the subject. */
 export interface Mail {
   /** The same on every try, so that a mailbox can drop a repeat. */
@@ -9,15 +18,17 @@ export interface Mail {
   paragraphs: string[];
   /** A code or a reference, shown large. */
   highlight?: string;
-  rows?: { label: string; value?: string; notes?: string[] }[];
+  rows?: MailRow[];
   closing?: string[];
 }
 
+function formatRow({ label, value, notes = [], allergens, corrections = [] }: MailRow): string {
+  const heading = value ? `${label}: ${value}` : label;
+  return [heading, ...notes, allergens, ...corrections].filter(Boolean).join('\n  ');
+}
+
 export function asText({ paragraphs, highlight, rows = [], closing = [] }: Mail): string {
-  const table = rows.flatMap(({ label, value, notes = [] }) => [
-    value ? `${label}: ${value}` : label,
-    ...notes.map(note => `  ${note}`),
-  ]);
+  const table = rows.map(formatRow);
   return [...paragraphs, highlight, table.join('\n'), ...closing, 'Trundle']
     .filter(Boolean)
     .join('\n\n');
@@ -42,6 +53,12 @@ export const asHtml = Handlebars.compile<Mail>(`<!doctype html>
 <td style="padding:8px 0"><b>{{label}}</b>{{#each notes}}<br>{{this}}{{/each}}</td>
 <td align="right" style="padding:8px 0 8px 16px">{{value}}</td>
 </tr>
+{{#if allergens}}
+<tr><td colspan="2" style="padding:0 0 8px"><div style="padding:6px 10px;border-radius:8px;background:#FDEFCB;color:#734A00">{{allergens}}</div></td></tr>
+{{/if}}
+{{#each corrections}}
+<tr><td colspan="2" style="padding:0 0 8px"><div style="padding:6px 10px;border-radius:8px;background:#A92A1E;color:#fff"><b>{{this}}</b></div></td></tr>
+{{/each}}
 {{/each}}
 </table>
 {{/if}}

@@ -1,6 +1,6 @@
 import { describeAllergens } from '@trundle/shared/allergenWords';
 import { combineAllergens } from '@trundle/shared/allergens';
-import type { Order } from '@trundle/shared/api/orders';
+import type { Order, OrderLine } from '@trundle/shared/api/orders';
 import { formatPhone } from '@trundle/shared/fields/contact';
 import { LIMITS } from '@trundle/shared/limits';
 import { formatPence, linePence } from '@trundle/shared/money';
@@ -15,23 +15,22 @@ import { wasPlaced } from './order-record';
 
 type Letter = Omit<Mail, 'to'>;
 
-const lineRows = (order: Order) =>
+const describeOptions = ({ qty, optionNames }: OrderLine) =>
+  `${qty > 1 ? 'Each with' : 'With'} ${optionNames.join(', ')}`;
+
+const buildLineRows = (order: Order) =>
   order.lines.map((line, index) => ({
     label: `${line.qty} × ${line.itemName}`,
     value: formatPence(linePence(line)),
-    notes: [
-      ...(line.optionNames.length > 0
-        ? [`${line.qty > 1 ? 'Each with' : 'With'} ${line.optionNames.join(', ')}`]
-        : []),
-      describeAllergens(line.allergens),
-      ...order.corrections
-        .filter(correction => correction.lineIndex === index)
-        .map(correction => `Added since you ordered. ${describeAllergens(correction.added)}`),
-    ],
+    notes: line.optionNames.length > 0 ? [describeOptions(line)] : [],
+    allergens: describeAllergens(line.allergens),
+    corrections: order.corrections
+      .filter(correction => correction.lineIndex === index)
+      .map(correction => `Added since you ordered. ${describeAllergens(correction.added)}`),
   }));
 
 const receiptRows = (order: Order) => [
-  ...lineRows(order),
+  ...buildLineRows(order),
   ...(order.fulfilment === 'delivery'
     ? [{ label: 'Delivery', value: formatPence(order.deliveryFeePence) }]
     : []),
@@ -96,7 +95,7 @@ const correction = (order: Order): Letter => ({
   paragraphs: [
     `${order.vendor.name} has added an allergen to something that you ordered. Please check it before anyone eats.`,
   ],
-  rows: lineRows(order).filter((_, index) =>
+  rows: buildLineRows(order).filter((_, index) =>
     order.corrections.some(each => each.lineIndex === index),
   ),
   closing: [words.MAY_CANCEL, callWords(order)],
