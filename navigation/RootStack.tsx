@@ -31,6 +31,7 @@ import { selectSignedIn } from '../store/session';
 import Tabs from './Tabs';
 import type { StackParams } from './types';
 import { useArrivals } from './useArrivals';
+import { useFavouritesSync } from './useFavouritesSync';
 import { usePaymentOutcome } from './usePaymentOutcome';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -42,6 +43,7 @@ export default function RootStack() {
   const reducedMotion = useReducedMotion();
   useArrivals();
   usePaymentOutcome();
+  useFavouritesSync();
 
   if (!hasLocation)
     return (

@@ -7,7 +7,6 @@ import { useChangeFavourite } from '../../hooks/useChangeFavourite';
 import { useSaveFavourite } from '../../hooks/useSaveFavourite';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsFavourite, selectIsMuted } from '../../store/favourites';
-import { favouritesQuery } from '../../store/favouritesApi';
 import { selectSignedIn } from '../../store/session';
 
 interface Props {
@@ -24,7 +23,6 @@ export default function Heart({ vendor: { id, name }, bare }: Props) {
   const signedIn = useAppSelector(selectSignedIn);
   const saved = useAppSelector(state => selectIsFavourite(state, id));
   const muted = useAppSelector(state => selectIsMuted(state, id));
-  favouritesQuery.useQuerySubscription(undefined, { skip: !signedIn });
 
   function removeFavourite() {
     showToast({

@@ -3,25 +3,23 @@ import HeartIcon from 'lucide-react-native/icons/heart';
 import Row from '../../components/Row';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectFavourites } from '../../store/favourites';
-import { favouritesQuery } from '../../store/favouritesApi';
 import { countOf } from '../../utils/countOf';
 
-function summaryOf(favourites: { muted: boolean }[]) {
+function summariseFavourites(favourites: { muted: boolean }[]) {
   if (favourites.length === 0) return 'None yet, so there is nobody to hear about';
-  const muted = favourites.filter(each => each.muted).length;
-  return `${countOf(favourites.length, 'vendor')}, ${muted || 'none'} muted`;
+  const mutedCount = favourites.filter(favourite => favourite.muted).length;
+  return `${countOf(favourites.length, 'vendor')}, ${mutedCount || 'none'} muted`;
 }
 
-/** Whom the alerts are about. */
+/** Links to the favourites that trigger alerts. */
 export default function FollowedRow() {
   const navigation = useNavigation();
   const favourites = useAppSelector(selectFavourites);
-  favouritesQuery.useQuerySubscription();
   return (
     <Row
       icon={HeartIcon}
       title="Your favourites"
-      detail={favourites && summaryOf(favourites)}
+      detail={favourites && summariseFavourites(favourites)}
       onPress={() => navigation.navigate('Favourites', undefined, { pop: true })}
     />
   );
