@@ -10,6 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import { useVendorSearch } from '../../hooks/useVendorSearch';
 import { selectSignedIn } from '../../store/session';
+import BoardShortcut from '../vendor-mode/BoardShortcut';
 import FilterChips from './FilterChips';
 import LocationChip from './LocationChip';
 import Namesakes from './Namesakes';
@@ -33,6 +34,7 @@ export default function DiscoverScreen() {
 
   return (
     <Screen title="Discover" scroll={false} actions={<LocationChip />}>
+      <BoardShortcut />
       <View className="flex-row items-center gap-2 px-4 pb-2">
         <SearchBox value={typed} onChange={setTyped} />
         {MapView && (
