@@ -1,7 +1,7 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { buildChartSections, type ChartRow } from '@trundle/shared/allergenChart';
 import { listsAny, type Allergen } from '@trundle/shared/allergens';
@@ -10,6 +10,7 @@ import { formatLondon } from '@trundle/shared/londonTime';
 import Fact from '../Fact';
 import List from '../List';
 import Text from '../Text';
+import { useValueAfterPaint } from '../useValueAfterPaint';
 import ChartColumns from './ChartColumns';
 import ChartLine from './ChartLine';
 
@@ -49,7 +50,7 @@ const getRecyclingType = (entry: ChartEntry) =>
 export default function AllergenChart({ menu, avoided = NO_ALLERGENS, onPressRow, header }: Props) {
   const allEntries = useMemo(() => buildEntries(menu), [menu]);
   // The rows follow in a second render, so that the screen's transition starts at once.
-  const entries = useDeferredValue(allEntries, COLUMNS_ONLY);
+  const entries = useValueAfterPaint(allEntries, COLUMNS_ONLY);
   const confirmedAt = menu.allergensConfirmedAt;
 
   const renderEntry = useCallback<ListRenderItem<ChartEntry>>(

@@ -1,6 +1,7 @@
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import type { Menu, MenuItem } from '@trundle/shared/api/menu';
+import { useValueAfterPaint } from '../../components/useValueAfterPaint';
 import type { OfferQuery } from '../../hooks/useOffer';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Offer } from '../../store/basketRules';
@@ -23,9 +24,8 @@ interface Props {
 }
 
 function MenuList({ offer, menu, query, sessionId, onOpen }: Props) {
-  // Deferred so that the switch or chip responds before the list is rebuilt.
-  const avoided = useDeferredValue(useAppSelector(selectMyAllergens));
-  const hideClashes = useDeferredValue(useAppSelector(selectHideClashes));
+  const avoided = useValueAfterPaint(useAppSelector(selectMyAllergens));
+  const hideClashes = useValueAfterPaint(useAppSelector(selectHideClashes));
   const { entries, anchors, hiddenCount } = useMemo(
     () => buildMenuEntries(menu, hideClashes ? avoided : []),
     [menu, avoided, hideClashes],

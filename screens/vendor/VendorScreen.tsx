@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { MenuItem } from '@trundle/shared/api/menu';
@@ -12,9 +11,8 @@ import MenuList from './MenuList';
 
 export default function VendorScreen({ route: { params } }: ScreenProps<'Vendor'>) {
   const { offer, menu, query } = useOffer(params.vendorId);
-  const inFront = useIsFocused();
-  // A copy, so that nothing changes while it is being read. The basket shows any difference.
-  const [opened, setOpened] = useState<MenuItem>();
+  // A snapshot, so that a refetch cannot change an open sheet. The basket reports any difference.
+  const [openItem, setOpenItem] = useState<MenuItem>();
 
   if (!offer || !menu) {
     return (
@@ -30,15 +28,15 @@ export default function VendorScreen({ route: { params } }: ScreenProps<'Vendor'
         menu={menu}
         query={query}
         sessionId={params.sessionId}
-        onOpen={setOpened}
+        onOpen={setOpenItem}
       />
       <BasketBar vendor={offer.vendor} />
-      {opened && inFront && (
+      {openItem && (
         <AddSheet
           offer={offer}
-          item={opened}
+          item={openItem}
           sessionId={params.sessionId}
-          onClose={() => setOpened(undefined)}
+          onClose={() => setOpenItem(undefined)}
         />
       )}
     </View>

@@ -2,14 +2,12 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { MenuEntry, SectionAnchor } from '../../utils/menuEntries';
+import { waitForPaint } from '../../utils/waitForPaint';
 
 const SECTION_BAR_HEIGHT = 60;
 
 /** The scroll offset at which the vendor's name leaves the viewport. */
 const TITLE_OFFSET = 48;
-
-const waitForPaint = () =>
-  new Promise<void>(resolve => requestAnimationFrame(() => setTimeout(resolve)));
 
 /** Tracks the menu's scroll position, and scrolls to a section on request. */
 export function useMenuScroll(anchors: SectionAnchor[]) {
