@@ -26,7 +26,8 @@ interface Props {
 export default function DeclarationSheet({ name, onClose, footer, ...declaration }: Props) {
   const { value, onChange } = declaration;
   return (
-    <Sheet title={`Allergens in ${name}`} onClose={onClose} footer={footer}>
+    <Sheet title="Allergens" onClose={onClose} footer={footer}>
+      <Text variant="strong">What's in {name}?</Text>
       <RowGroup>
         <ChoiceRow
           role="checkbox"

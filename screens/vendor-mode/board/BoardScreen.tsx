@@ -1,9 +1,10 @@
 import Gauge from 'lucide-react-native/icons/gauge';
-import { useDeferredValue, useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { LIMITS } from '@trundle/shared/limits';
 import Button from '../../../components/Button';
 import Pending from '../../../components/Pending';
 import Screen from '../../../components/Screen';
+import { useValueAfterPaint } from '../../../components/useValueAfterPaint';
 import { useServices } from '../../../hooks/useServices';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useLanes } from '../../../hooks/vendor-mode/useLanes';
@@ -27,18 +28,18 @@ export default function BoardScreen({ navigation, route: { params } }: ScreenPro
   const lanes = useLanes(board);
   const [selectedLane, setSelectedLane] = useSelectedLane(lanes);
   // Deferred so that the tab responds before its tickets render.
-  const renderedLane = useDeferredValue(selectedLane);
+  const renderedLane = useValueAfterPaint(selectedLane);
   const isStale = !online || !!query.error;
 
   useEffect(() => keepAwake(), [keepAwake]);
 
-  const notifiedLane = LANES.find(lane => lanes[lane].some(order => order.id === params?.orderId));
-  const hasNotifiedOrder = notifiedLane !== undefined;
-  const selectNotifiedLane = useEffectEvent(() => {
-    if (notifiedLane) setSelectedLane(notifiedLane);
+  const targetLane = LANES.find(lane => lanes[lane].some(order => order.id === params?.orderId));
+  const isTargetLoaded = targetLane !== undefined;
+  const selectTargetLane = useEffectEvent(() => {
+    if (targetLane) setSelectedLane(targetLane);
   });
-  // Runs once per tapped notification, as soon as its order is on the board.
-  useEffect(() => selectNotifiedLane(), [params, hasNotifiedOrder]);
+  // Runs once for each new `params`, as soon as its order is on the board.
+  useEffect(() => selectTargetLane(), [params, isTargetLoaded]);
 
   return (
     <Screen
@@ -60,7 +61,7 @@ export default function BoardScreen({ navigation, route: { params } }: ScreenPro
     >
       {board && isStale && <StaleBanner online={online} fetchedAt={board.now} />}
       {board ? (
-        <TicketList lanes={lanes} lane={renderedLane} isStale={isStale} />
+        <TicketList lanes={lanes} lane={renderedLane} isStale={isStale} target={params} />
       ) : (
         <Pending what="your orders" query={query} />
       )}

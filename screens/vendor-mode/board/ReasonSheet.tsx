@@ -59,7 +59,7 @@ export default function ReasonSheet({ order, onClose }: { order: Order; onClose(
         control={form.control}
         name="reason"
         label="Reason"
-        placeholder="Pick one above, or type your own"
+        placeholder="Or type your own"
         rule={FIELDS.reason}
       />
     </Sheet>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
 import { View } from 'react-native';
 import type { Order } from '@trundle/shared/api/orders';
@@ -17,10 +18,18 @@ export interface TicketProps {
   order: Order;
   /** False just after the ticket has changed or moved. Its buttons then ignore taps. */
   isStable: boolean;
+  /** Omits the primary button, so that an order for another day is not marked ready by mistake. */
+  isForLaterDay: boolean;
   onOpenSheet(sheet: TicketSheet): void;
 }
 
-export default function TicketActions({ order, isStable, onOpenSheet }: TicketProps) {
+export default function TicketActions({
+  order,
+  isStable,
+  isForLaterDay,
+  onOpenSheet,
+}: TicketProps) {
+  const { navigate } = useNavigation();
   const callNumber = useCall();
   const { submitStep, isSubmitting, errorMessage } = useTicketStep(order);
   const isOrderLive = isLive(order.status);
@@ -31,6 +40,13 @@ export default function TicketActions({ order, isStable, onOpenSheet }: TicketPr
     inert: !isStable,
   });
   const openSheet = (type: TicketSheet['type']) => onOpenSheet({ orderId: order.id, type });
+
+  async function submitNextStep() {
+    const isSaved = await submitStep(next.step);
+    // Acknowledging reveals the lines but changes the lane, so the board follows the order.
+    if (isSaved && next.step === 'allergy-seen')
+      navigate('Board', { orderId: order.id }, { pop: true });
+  }
 
   return (
     <View className="gap-1">
@@ -61,13 +77,15 @@ export default function TicketActions({ order, isStable, onOpenSheet }: TicketPr
           />
         </View>
       )}
-      <Button
-        {...getButtonProps(next.label)}
-        onPress={() => submitStep(next.step)}
-        look={isOrderLive ? 'primary' : 'secondary'}
-        size={isOrderLive ? 'large' : 'regular'}
-        busy={isSubmitting}
-      />
+      {!isForLaterDay && (
+        <Button
+          {...getButtonProps(next.label)}
+          onPress={submitNextStep}
+          look={isOrderLive ? 'primary' : 'secondary'}
+          size={isOrderLive ? 'large' : 'regular'}
+          busy={isSubmitting}
+        />
+      )}
       <FieldError message={errorMessage} />
     </View>
   );

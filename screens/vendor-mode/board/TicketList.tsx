@@ -19,10 +19,12 @@ interface Props {
   lanes: Lanes;
   lane: Lane;
   isStale: boolean;
+  /** The list scrolls to `target.orderId` once for each `target` object. */
+  target?: { orderId: string };
 }
 
 /** Lists the cancelled orders, then the orders in `lane`. */
-function TicketList({ lanes, lane, isStale }: Props) {
+function TicketList({ lanes, lane, isStale, target }: Props) {
   const list = useRef<FlashListRef<Order>>(null);
   const [sheet, setSheet] = useState<TicketSheet>();
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -43,16 +45,27 @@ function TicketList({ lanes, lane, isStale }: Props) {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [lane, lanes.cancelled.length]);
 
+  const targetIndex = orders.findIndex(order => order.id === target?.orderId);
+  const handledTarget = useRef<Props['target']>(undefined);
+  useEffect(() => {
+    if (targetIndex < 0 || handledTarget.current === target) return;
+    handledTarget.current = target;
+    if (targetIndex > 0) list.current?.scrollToIndex({ index: targetIndex, animated: false });
+    else list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [target, targetIndex]);
+
   return (
     <>
       <List
         ref={list}
         data={orders}
+        tabIndex={0}
         keyExtractor={order => order.id}
         renderItem={({ item, index }) => (
           <Ticket
             order={item}
             showPitch={hasSeveralPitches}
+            isForLaterDay={lanes.later.includes(item)}
             isStable={index < stableTicketCount}
             onOpenSheet={setSheet}
           />

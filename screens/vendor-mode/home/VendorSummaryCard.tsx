@@ -28,9 +28,9 @@ export default function VendorSummaryCard({ vendor, sessions, now }: Props) {
   };
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <CuisineTile cuisines={vendor.cuisines} size={60} />
-        <View className="flex-1 items-start gap-1">
+        <View className="max-w-full items-start gap-1">
           <Text role="heading" aria-level={2} variant="heading">
             {vendor.name}
           </Text>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { MenuItem } from '@trundle/shared/api/menu';
 import { searchKey } from '@trundle/shared/discovery';
@@ -10,6 +10,7 @@ import Pending from '../../../components/Pending';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import Text from '../../../components/Text';
+import { useValueAfterPaint } from '../../../components/useValueAfterPaint';
 import { useToggleSoldOut } from '../../../hooks/vendor-mode/useToggleSoldOut';
 import { useOwnMenuQuery } from '../../../store/vendor-mode/ownMenuApi';
 import OrderLimitControls from './OrderLimitControls';
@@ -29,11 +30,12 @@ export default function RushScreen() {
   const query = useOwnMenuQuery(undefined, {
     refetchOnMountOrArgChange: true,
     pollingInterval: PORTIONS_POLL_MS,
+    skipPollingIfUnfocused: true,
   });
   const [search, setSearch] = useState('');
   const [portionsItem, setPortionsItem] = useState<MenuItem>();
   const items = useMemo(() => (query.data ? itemsOf(query.data) : []), [query.data]);
-  const searchTerm = searchKey(useDeferredValue(search));
+  const searchTerm = searchKey(useValueAfterPaint(search));
   const toggleSoldOut = useToggleSoldOut();
 
   return (

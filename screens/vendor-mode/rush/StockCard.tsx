@@ -26,21 +26,19 @@ function StockCard({ item, onToggle, onCount }: Props) {
 
   return (
     <Card flush role="group" aria-label={item.name} className="px-4 pt-3">
-      <View className="flex-row flex-wrap items-start gap-x-3">
-        <View className="min-w-28 flex-1 items-start">
-          <Text variant="strong">{item.name}</Text>
-          <Button
-            label={portionsLabel}
-            spokenLabel={`${item.name}: ${portionsLabel}`}
-            look="quiet"
-            size="small"
-            onPress={() => onCount(item)}
-            className="-ml-2 -mt-1.5"
-          />
-        </View>
+      <Text variant="strong">{item.name}</Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 pb-3">
+        <Button
+          label={portionsLabel}
+          spokenLabel={`${item.name}: ${portionsLabel}`}
+          look="quiet"
+          size="small"
+          onPress={() => onCount(item)}
+          className="-ml-2"
+        />
         <Chip
           {...getSwitchProps(item)}
-          label="Sold out"
+          label={isSoldOut(item) ? 'Sold out' : 'Mark sold out'}
           onPress={() => (item.portionsLeft === 0 ? onCount(item) : onToggle(item))}
         />
       </View>
