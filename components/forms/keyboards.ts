@@ -6,7 +6,12 @@ export const KEYBOARDS = {
   email: { autoComplete: 'email', inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
   phone: { autoComplete: 'tel', inputMode: 'tel' },
   code: { autoComplete: 'one-time-code', inputMode: 'numeric' },
-  addressLine: { autoComplete: 'address-line1', autoCapitalize: 'words' },
+  // Not 'address-line1', which React Native maps to Android's hint for the county.
+  addressLine: {
+    autoComplete: 'street-address',
+    textContentType: 'streetAddressLine1',
+    autoCapitalize: 'words',
+  },
   town: {
     autoComplete: 'postal-address-locality',
     textContentType: 'addressCity',
