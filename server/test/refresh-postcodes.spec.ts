@@ -57,6 +57,11 @@ it("reads the ONS's zip, passing over its look-up tables", async () => {
   expect(table['QA1 1BB']).toEqual({ lat: 52.5, lng: -1.25 });
 });
 
+it('reads coordinates in exponent notation', async () => {
+  const path = write('exponent.csv', 'pcds,doterm,lat,long', 'QA1 1BB,,5.25E+01,-2.5e-1');
+  expect((await refreshed(path))['QA1 1BB']).toEqual({ lat: 52.5, lng: -0.25 });
+});
+
 it.each(['pcd,pcd2,pcds,dointr,doterm,lat,long', 'PCD7,PCD8,PCDS,DOINTR,DOTERM,LAT,LONG'])(
   'leaves out terminated, unplaced and Northern Irish rows under %s, and loses nothing to a partial file',
   async heading => {

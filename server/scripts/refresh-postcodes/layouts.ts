@@ -27,7 +27,7 @@ function numberIn(column: string, form: RegExp, cell = ''): number {
 }
 
 const METRES = /^\d+(\.0{1,2})?$/;
-const DEGREES = /^-?\d*\.?\d+(e-\d+)?$/i;
+const DEGREES = /^-?\d*\.?\d+(e[-+]?\d+)?$/i;
 const ONS_UNPLACED_LAT = 99.999999;
 
 const CODE_POINT: Layout = {
