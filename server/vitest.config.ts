@@ -8,5 +8,7 @@ export default defineConfig({
     expect: { poll: { timeout: 20_000 } },
     // Each worker holds a server's worth of PostgreSQL connections.
     maxWorkers: 2,
+    // Each file has its own server and database, so a worker needs to import Nest and TypeORM only once.
+    isolate: false,
   },
 });
