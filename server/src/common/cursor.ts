@@ -5,6 +5,9 @@ import { invalidField } from './api-error';
 /** One row more than a page shows whether another page follows. */
 export const PAGE_FETCH = LIMITS.pageSize + 1;
 
+export const createCursorError = () =>
+  invalidField('cursor', 'This list is out of date. Please refresh it');
+
 export function toPage<Row>(fetched: Row[], sortKey: (row: Row) => unknown[]) {
   const rows = fetched.slice(0, LIMITS.pageSize);
   const last = fetched.length > rows.length ? rows.at(-1) : undefined;
@@ -20,8 +23,7 @@ export function readCursor<Key extends unknown[]>(
   if (!cursor) return null;
   const parts = decode(cursor);
   const checked = rules.map((rule, index) => rule(parts[index]));
-  if (checked.some(part => part.error !== undefined))
-    throw invalidField('cursor', 'This list is out of date. Please refresh it');
+  if (checked.some(part => part.error !== undefined)) throw createCursorError();
   return checked.map(part => part.value) as Key;
 }
 

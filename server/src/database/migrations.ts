@@ -4,6 +4,7 @@ import { Postcodes1800000002000 } from '../migrations/1800000002000-postcodes';
 import { Vendors1800000002100 } from '../migrations/1800000002100-vendors';
 import { Menus1800000002200 } from '../migrations/1800000002200-menus';
 import { Sessions1800000002300 } from '../migrations/1800000002300-sessions';
+import { ListingChanges1800000002400 } from '../migrations/1800000002400-listing-changes';
 import { Orders1800000003000 } from '../migrations/1800000003000-orders';
 import { Alerts1800000004000 } from '../migrations/1800000004000-alerts';
 
@@ -15,6 +16,7 @@ export const MIGRATIONS = [
   Vendors1800000002100,
   Menus1800000002200,
   Sessions1800000002300,
+  ListingChanges1800000002400,
   Orders1800000003000,
   Alerts1800000004000,
 ];

@@ -11,15 +11,18 @@ export class DiscoveryController {
   constructor(private readonly discovery: DiscoveryService) {}
 
   @Get('vendors')
-  list(@Query() query: NearbyQueryDto, @UserId() userId: string | null): Promise<NearbyVendors> {
-    return this.discovery.list(query, userId);
+  listVendors(
+    @Query() query: NearbyQueryDto,
+    @UserId() userId: string | null,
+  ): Promise<NearbyVendors> {
+    return this.discovery.listVendors(query, userId);
   }
 
   @Get('vendor-pins')
-  async pins(
+  async listPins(
     @Query() query: NearbyQueryDto,
     @UserId() userId: string | null,
   ): Promise<{ pins: VendorPin[] }> {
-    return { pins: await this.discovery.pins(query, userId) };
+    return { pins: await this.discovery.listPins(query, userId) };
   }
 }

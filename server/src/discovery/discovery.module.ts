@@ -1,7 +1,7 @@
 import { Module } from '@nestjs/common';
 import { DiscoveryController } from './discovery.controller';
 import { DiscoveryService } from './discovery.service';
-import { RankingService } from './ranking.service';
+import { VendorIndexService } from './vendor-index.service';
 
-@Module({ controllers: [DiscoveryController], providers: [DiscoveryService, RankingService] })
+@Module({ controllers: [DiscoveryController], providers: [DiscoveryService, VendorIndexService] })
 export class DiscoveryModule {}

@@ -8,65 +8,47 @@ import type {
   VendorSummary,
 } from '@trundle/shared/api/vendors';
 import { distanceKm } from '@trundle/shared/distance';
-import { FIELDS } from '@trundle/shared/fields';
-import { whole } from '@trundle/shared/fields/numbers';
 import { LIMITS } from '@trundle/shared/limits';
+import { toIso } from '@trundle/shared/londonTime';
 import { isOpen } from '@trundle/shared/trading';
 import { unauthorised } from '../common/api-error';
-import { PAGE_FETCH, readCursor, toPage } from '../common/cursor';
-import { uuid } from '../common/uuid';
+import { createCursorError, PAGE_FETCH, toPage } from '../common/cursor';
 import { Database } from '../database/database.service';
 import { sessionJson } from '../sessions/session.sql';
 import { vendorSummaryJson } from '../vendors/vendor.sql';
-import { RankingService } from './ranking.service';
+import { rankVendors, type Match, type Search } from './rank-vendors';
+import { parseSearchCursor, toCursorParts } from './search-cursor';
+import { VendorIndexService } from './vendor-index.service';
 
-const IN_ORDER = `FROM unnest($1::uuid[]) WITH ORDINALITY ranked (id, place)
-  JOIN trading_sessions s USING (id) JOIN vendors v ON v.id = s.vendor_id ORDER BY place`;
-
-const LISTINGS = {
-  name: 'listings',
-  text: `SELECT ${vendorSummaryJson('v')} AS vendor, ${sessionJson('s')} AS session ${IN_ORDER}`,
+const SELECT_LISTINGS = {
+  name: 'select-listings',
+  text: `SELECT ${vendorSummaryJson('v')} AS vendor, ${sessionJson('s')} AS session
+         FROM unnest($1::uuid[]) WITH ORDINALITY ranked (id, ordinal)
+         JOIN trading_sessions s USING (id) JOIN vendors v ON v.id = s.vendor_id ORDER BY ordinal`,
 };
 
-const PINS = {
-  name: 'pins',
-  text: `SELECT v.id AS "vendorId", s.id AS "sessionId", v.name, s.lat, s.lng, place <= $2 AS "openNow" ${IN_ORDER}`,
+const SELECT_FAVOURITE_IDS = {
+  name: 'select-favourite-ids',
+  text: 'SELECT vendor_id AS id FROM favourites WHERE user_id = $1',
 };
 
-const bit = whole(0, 1);
-const tenths = whole(0, LIMITS.wideSearchRadiusKm * 10);
-
-function followerOf({ favourites }: NearbyQuery, userId: string | null): string | null {
-  if (favourites && !userId) throw unauthorised();
-  return favourites ? userId : null;
-}
+const getSessionId = ({ vendor, session }: Match) => vendor.sessions.readId(session.byteOffset);
 
 @Injectable()
 export class DiscoveryService {
   constructor(
     private readonly db: Database,
-    private readonly ranking: RankingService,
+    private readonly indexes: VendorIndexService,
   ) {}
 
-  async list(query: NearbyQuery & PageQuery, userId: string | null): Promise<NearbyVendors> {
-    const now = new Date().toISOString();
-    const search = {
-      query,
-      followerId: followerOf(query, userId),
-      now,
-      wanted: PAGE_FETCH,
-      ...this.resume(query),
-    };
-    const { rows, nextCursor } = toPage(await this.ranking.rank(search), row => [
-      search.now,
-      row.closed,
-      row.tenths,
-      row.chain,
-      row.vendorId,
-    ]);
+  async listVendors(query: NearbyQuery & PageQuery, userId: string | null): Promise<NearbyVendors> {
+    const now = Date.now();
+    const search = { query, now, limit: PAGE_FETCH, ...parseSearchCursor(query.cursor) };
+    const matches = await this.searchVendors(search, userId);
+    const { rows, nextCursor } = toPage(matches, match => toCursorParts(search.now, match));
     const listings = await this.db.rows<{ vendor: VendorSummary; session: TradingSession }>(
-      LISTINGS,
-      [rows.map(row => row.sessionId)],
+      SELECT_LISTINGS,
+      [rows.map(getSessionId)],
     );
     const vendors = listings.map(({ vendor, session }) => ({
       ...vendor,
@@ -74,25 +56,30 @@ export class DiscoveryService {
       openNow: isOpen(session, now),
       distanceKm: distanceKm(query, session),
     }));
-    return { vendors, nextCursor, now };
+    return { vendors, nextCursor, now: toIso(now) };
   }
 
-  async pins(query: NearbyQuery, userId: string | null): Promise<VendorPin[]> {
-    const rows = await this.ranking.rank({
-      query,
-      followerId: followerOf(query, userId),
-      now: new Date().toISOString(),
-      wanted: LIMITS.mapPins,
-    });
-    const openCount = rows.filter(row => !row.closed).length;
-    return this.db.rows(PINS, [rows.map(row => row.sessionId), openCount]);
+  async listPins(query: NearbyQuery, userId: string | null): Promise<VendorPin[]> {
+    const search = { query, now: Date.now(), limit: LIMITS.mapPins };
+    const matches = await this.searchVendors(search, userId);
+    return matches.map(match => ({
+      vendorId: match.vendor.id,
+      sessionId: getSessionId(match),
+      name: match.vendor.name,
+      lat: match.session.lat,
+      lng: match.session.lng,
+      openNow: match.openNow,
+    }));
   }
 
-  /** Later pages are ranked at the first page's time, so a vendor who opens meanwhile is not lost. */
-  private resume({ cursor }: PageQuery) {
-    const read = readCursor(cursor, FIELDS.instant, bit, tenths, bit, uuid);
-    if (!read) return undefined;
-    const [now, ...after] = read;
-    return { now, after };
+  private async searchVendors(search: Search, userId: string | null): Promise<Match[]> {
+    if (search.query.favourites && !userId) throw unauthorised();
+    const index = await this.indexes.getCurrentIndex();
+    if (!index.coversTime(search.now)) throw createCursorError();
+    if (!search.query.favourites) return rankVendors(index.vendorsById.values(), search);
+
+    const favourites = await this.db.rows<{ id: string }>(SELECT_FAVOURITE_IDS, [userId]);
+    const vendors = favourites.flatMap(({ id }) => index.vendorsById.get(id) ?? []);
+    return rankVendors(vendors, search);
   }
 }

@@ -15,10 +15,6 @@ export class Sessions1800000002300 extends SqlMigration {
     );
     CREATE INDEX pitches_by_vendor ON pitches (vendor_id);
 
-    -- Strips about 2 km tall, so that one plain index finds a place and a week together.
-    CREATE FUNCTION latitude_band(lat double precision) RETURNS integer
-      LANGUAGE sql IMMUTABLE PARALLEL SAFE RETURN floor(lat * 50);
-
     CREATE TABLE trading_sessions (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       vendor_id uuid NOT NULL REFERENCES vendors,
@@ -26,7 +22,6 @@ export class Sessions1800000002300 extends SqlMigration {
       lng double precision NOT NULL,
       starts_at timestamptz NOT NULL,
       ends_at timestamptz NOT NULL,
-      band integer NOT NULL GENERATED ALWAYS AS (latitude_band(lat)) STORED,
       accepting_orders boolean NOT NULL,
       cancelled_at timestamptz,
       pitch_id uuid REFERENCES pitches ON DELETE SET NULL,
@@ -38,11 +33,9 @@ export class Sessions1800000002300 extends SqlMigration {
     );
     CREATE INDEX trading_sessions_by_vendor ON trading_sessions (vendor_id, ends_at)
       INCLUDE (id, starts_at, lat, lng, accepting_orders, cancelled_at);
-    CREATE INDEX trading_sessions_by_place ON trading_sessions (band, ends_at, lng, starts_at)
-      INCLUDE (lat, vendor_id, id, accepting_orders) WHERE cancelled_at IS NULL;
     CREATE INDEX trading_sessions_by_start ON trading_sessions (starts_at) WHERE cancelled_at IS NULL;
     CREATE INDEX trading_sessions_by_pitch ON trading_sessions (pitch_id);
   `;
 
-  revert = 'DROP TABLE trading_sessions, pitches; DROP FUNCTION latitude_band';
+  revert = 'DROP TABLE trading_sessions, pitches';
 }

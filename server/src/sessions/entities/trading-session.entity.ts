@@ -9,6 +9,4 @@ export class TradingSessionEntity extends Placed {
   @Column('timestamptz') endsAt: Date;
   @Column('boolean') acceptingOrders: boolean;
   @Column('timestamptz', { nullable: true }) cancelledAt: Date | null;
-  /** Worked out from `lat` by the database. */
-  @Column({ type: 'integer', insert: false, update: false }) band: number;
 }
