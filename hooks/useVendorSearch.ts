@@ -4,34 +4,34 @@ import { selectSignedIn } from '../store/session';
 import type { Filters, Search } from '../utils/listings';
 import { useAppSelector } from './useStore';
 
-const TYPING_PAUSE_MS = 250;
+const DEBOUNCE_MS = 250;
 
-/** Joins the place, the chips and the typed name into one search. */
+/** Combines the search location, the filter chips and the debounced name into one search. */
 export function useVendorSearch() {
-  const place = useAppSelector(selectSearchLocation);
+  const location = useAppSelector(selectSearchLocation);
   const signedIn = useAppSelector(selectSignedIn);
-  const [chips, setChips] = useState<Filters>({});
-  const [typed, setTyped] = useState('');
-  const [settled, setSettled] = useState('');
+  const [filters, setFilters] = useState<Filters>({});
+  const [nameInput, setNameInput] = useState('');
+  const [debouncedName, setDebouncedName] = useState('');
 
-  if (chips.favourites && !signedIn) setChips({ ...chips, favourites: undefined });
-  if (settled && !typed) setSettled('');
+  if (filters.favourites && !signedIn) setFilters({ ...filters, favourites: undefined });
+  if (debouncedName && !nameInput) setDebouncedName('');
 
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(typed.trim()), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setDebouncedName(nameInput.trim()), DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [typed]);
+  }, [nameInput]);
 
   const search = useMemo((): Search | undefined => {
-    if (!place) return undefined;
-    const { label, ...area } = place;
-    return { ...area, ...chips, q: settled || undefined };
-  }, [place, chips, settled]);
+    if (!location) return undefined;
+    const { label, ...area } = location;
+    return { ...area, ...filters, q: debouncedName || undefined };
+  }, [location, filters, debouncedName]);
 
-  const clear = useCallback(() => {
-    setChips({});
-    setTyped('');
+  const clearFilters = useCallback(() => {
+    setFilters({});
+    setNameInput('');
   }, []);
 
-  return { search, typed, setTyped, chips, setChips, clear };
+  return { search, nameInput, setNameInput, filters, setFilters, clearFilters };
 }

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import HeartIcon from 'lucide-react-native/icons/heart';
 import ListIcon from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
+import { useValueAfterPaint } from '../../components/useValueAfterPaint';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import { useVendorSearch } from '../../hooks/useVendorSearch';
@@ -21,11 +22,11 @@ export default function DiscoverScreen() {
   const navigation = useNavigation();
   const { MapView } = useServices();
   const signedIn = useAppSelector(selectSignedIn);
-  const { search, typed, setTyped, chips, setChips, clear } = useVendorSearch();
-  const [onMap, setOnMap] = useState(false);
-  // The control that was tapped answers first, and the results follow.
-  const shownSearch = useDeferredValue(search);
-  const shownOnMap = useDeferredValue(onMap);
+  const { search, nameInput, setNameInput, filters, setFilters, clearFilters } = useVendorSearch();
+  const [showMap, setShowMap] = useState(false);
+  // The tapped control paints first, and the results render one frame later.
+  const deferredSearch = useValueAfterPaint(search);
+  const deferredShowMap = useValueAfterPaint(showMap);
 
   function openFavourites() {
     if (signedIn) navigation.navigate('Favourites');
@@ -36,19 +37,21 @@ export default function DiscoverScreen() {
     <Screen title="Discover" scroll={false} actions={<LocationChip />}>
       <BoardShortcut />
       <View className="flex-row items-center gap-2 px-4 pb-2">
-        <SearchBox value={typed} onChange={setTyped} />
+        <SearchBox value={nameInput} onChange={setNameInput} />
         {MapView && (
           <IconButton
-            icon={onMap ? ListIcon : MapIcon}
-            label={onMap ? 'Show list' : 'Show map'}
-            onPress={() => setOnMap(!onMap)}
+            icon={showMap ? ListIcon : MapIcon}
+            label={showMap ? 'Show list' : 'Show map'}
+            onPress={() => setShowMap(!showMap)}
           />
         )}
         <IconButton icon={HeartIcon} label="Your favourites" onPress={openFavourites} />
       </View>
-      <FilterChips filters={chips} onChange={setChips} withFavourites={signedIn} />
+      <FilterChips filters={filters} onChange={setFilters} withFavourites={signedIn} />
       <Namesakes />
-      {shownSearch && <Results search={shownSearch} onMap={shownOnMap} onClear={clear} />}
+      {deferredSearch && (
+        <Results search={deferredSearch} showMap={deferredShowMap} onClear={clearFilters} />
+      )}
     </Screen>
   );
 }

@@ -7,11 +7,11 @@ import VendorMap from './VendorMap';
 
 interface Props {
   search: Search;
-  onMap: boolean;
+  showMap: boolean;
   onClear(): void;
 }
 
-function Results({ search, onMap, onClear }: Props) {
+function Results({ search, showMap, onClear }: Props) {
   const nearby = useNearbyVendors(search);
   const { vendors, answered, query } = nearby;
   const nothingToShow = vendors.length === 0 && (answered || !!query.error);
@@ -20,7 +20,7 @@ function Results({ search, onMap, onClear }: Props) {
     <>
       <StaleBanner error={query.error} hasCopy={!neverLoaded} />
       {/* An empty map would say nothing. The list says why, and what to do. */}
-      {onMap && !nothingToShow ? (
+      {showMap && !nothingToShow ? (
         <VendorMap search={search} nearby={nearby} />
       ) : (
         <VendorList search={search} nearby={nearby} onClear={onClear} />
