@@ -4,11 +4,11 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { View } from 'react-native';
 import type { TradingSession, VendorSummary } from '@trundle/shared/api/vendors';
 import { formatDistance } from '@trundle/shared/distance';
-import { formatDay, formatHours, formatTime, toMs } from '@trundle/shared/londonTime';
 import { formatPence } from '@trundle/shared/money';
 import Badge from '../../components/Badge';
 import Fact from '../../components/Fact';
 import Text from '../../components/Text';
+import { formatSessionTime } from '../../utils/formatSessionTime';
 import OpenBadge from './OpenBadge';
 
 export interface VendorGlanceProps {
@@ -19,12 +19,7 @@ export interface VendorGlanceProps {
   now: number;
 }
 
-const timeOf = (session: TradingSession, now: number) =>
-  toMs(session.startsAt) <= now
-    ? `Until ${formatTime(session.endsAt)}`
-    : `${formatDay(session.startsAt, now)} ${formatHours(session)}`;
-
-/** What a vendor's card says: whether it is open, how far, when, where, and how the food travels. */
+/** The body of a vendor card: open state, distance, session time, pitch and fulfilment options. */
 export default function VendorGlance({ vendor, session, distanceKm, now }: VendorGlanceProps) {
   const fee = vendor.deliveryFeePence;
   return (
@@ -41,7 +36,7 @@ export default function VendorGlance({ vendor, session, distanceKm, now }: Vendo
       {!!vendor.description && <Text numberOfLines={2}>{vendor.description}</Text>}
       {session && (
         <View className="gap-1">
-          <Fact icon={Clock}>{`${timeOf(session, now)} · ${session.placeLabel}`}</Fact>
+          <Fact icon={Clock}>{`${formatSessionTime(session, now)} · ${session.placeLabel}`}</Fact>
           <View className="flex-row flex-wrap gap-x-4 gap-y-1">
             <Fact icon={ShoppingBag}>Collection</Fact>
             {vendor.deliveryEnabled && (

@@ -2,54 +2,56 @@ import X from 'lucide-react-native/icons/x';
 import { ScrollView, View } from 'react-native';
 import type { VendorListing, VendorPin } from '@trundle/shared/api/vendors';
 import { distanceKm, type Point } from '@trundle/shared/distance';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
+import IconButton from '../../components/IconButton';
 import Pending from '../../components/Pending';
-import { useFootRoom } from '../../components/useFootRoom';
 import { useVendorQuery } from '../../store/vendorApi';
-import VendorCard from '../common/VendorCard';
+import { shadows } from '../../theme/shadows';
+import { formatSessionTime } from '../../utils/formatSessionTime';
+import Heart from '../common/Heart';
+import OpenBadge from '../common/OpenBadge';
+import VendorRow from '../common/VendorRow';
 
 interface Props {
   pin: VendorPin;
-  /** The vendor as the list has it, unless it lies beyond the pages loaded. */
+  /** Undefined when the vendor is beyond the loaded pages, in which case it is fetched. */
   listing: VendorListing | undefined;
-  from: Point;
+  origin: Point;
   now: number;
   onClose(): void;
 }
 
-/** A tapped pin's vendor, over the foot of the map. */
-export default function PinCard({ pin, listing, from, now, onClose }: Props) {
-  const footRoom = useFootRoom();
+/** The selected pin's vendor, overlaid on the bottom of the map. */
+export default function PinCard({ pin, listing, origin, now, onClose }: Props) {
   const query = useVendorQuery({ id: pin.vendorId }, { skip: !!listing });
   const vendor = listing ?? query.currentData?.vendor;
   const session =
     listing?.session ?? query.currentData?.sessions.find(({ id }) => id === pin.sessionId);
 
-  const close = (
-    <View className="border-t border-rule">
-      <Button label="Close" icon={X} look="quiet" size="small" onPress={onClose} />
-    </View>
-  );
   return (
-    <View className="absolute inset-x-0 bottom-0 max-h-full" style={{ paddingBottom: footRoom }}>
-      <ScrollView contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4 }}>
-        {vendor ? (
-          <VendorCard
-            vendor={vendor}
-            session={session}
-            distanceKm={distanceKm(from, pin)}
-            now={now}
-          >
-            {close}
-          </VendorCard>
-        ) : (
-          <Card flush>
-            <Pending what={pin.name} query={query} />
-            {close}
-          </Card>
-        )}
-      </ScrollView>
+    <View className="absolute inset-x-0 bottom-0 max-h-full p-2">
+      <View className="shrink rounded-card bg-card" style={shadows.floating}>
+        <ScrollView>
+          <View className="flex-row">
+            <View className="flex-1 justify-center">
+              {vendor ? (
+                <VendorRow
+                  vendor={vendor}
+                  session={session}
+                  distanceKm={distanceKm(origin, pin)}
+                  time={session && formatSessionTime(session, now)}
+                  badge={<OpenBadge vendor={vendor} session={session} now={now} />}
+                />
+              ) : (
+                <Pending what={pin.name} query={query} />
+              )}
+            </View>
+            <View className="justify-between p-0.5">
+              <IconButton bare icon={X} tone="muted" label="Close" onPress={onClose} />
+              {vendor && <Heart vendor={vendor} bare />}
+            </View>
+          </View>
+        </ScrollView>
+      </View>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
+import { useFootRoom } from '../../components/useFootRoom';
 import { useKeepFresh } from '../../hooks/useKeepFresh';
 import type { Nearby } from '../../hooks/useNearbyVendors';
 import type { MapSize } from '../../hooks/usePinClusters';
@@ -12,47 +13,48 @@ import RadiusLine from './RadiusLine';
 
 export default function VendorMap({ search, nearby }: { search: Search; nearby: Nearby }) {
   const { vendors, now } = nearby;
+  const bottomInset = useFootRoom();
   const query = usePinsQuery({ query: search }, { refetchOnMountOrArgChange: true });
   useKeepFresh(query);
   const [size, setSize] = useState<MapSize>();
-  const [pickedIds, setPickedIds] = useState<string[]>([]);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
 
-  // A pin has no hours, so out of reach of the server only the list knows who is open by now.
-  const fresh = query.error ? undefined : query.currentData?.pins;
-  const pins = useMemo(() => fresh ?? vendors.map(pinOf), [fresh, vendors]);
-  const picked = pins.filter(pin => pickedIds.includes(pin.vendorId));
-  const only = picked.length === 1 ? picked[0] : undefined;
-  const close = () => setPickedIds([]);
+  // A cached pin has no hours, so after an error only the listings can give a current `openNow`.
+  const serverPins = query.error ? undefined : query.currentData?.pins;
+  const pins = useMemo(() => serverPins ?? vendors.map(pinOf), [serverPins, vendors]);
+  const selectedPins = pins.filter(pin => selectedIds.includes(pin.vendorId));
+  const singlePin = selectedPins.length === 1 ? selectedPins[0] : undefined;
+  const clearSelection = () => setSelectedIds([]);
 
+  function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height > 0) setSize(layout);
+  }
+
+  // The map ends above the tab bar, which would otherwise cover pins and the map's attribution.
   return (
-    <>
-      <View className="px-4 pt-1">
-        <RadiusLine radiusKm={search.radiusKm} busy={query.isFetching} />
-      </View>
-      <View
-        className="flex-1"
-        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
-      >
+    <View className="flex-1 px-4 pt-1" style={{ paddingBottom: bottomInset }}>
+      <RadiusLine radiusKm={search.radiusKm} busy={query.isFetching} />
+      <View className="flex-1 overflow-hidden rounded-card bg-sunken" onLayout={updateSize}>
         {size && (
           <ClusteredMap
             key={`${search.lat},${search.lng},${search.radiusKm}`}
             pins={pins}
             area={search}
             size={size}
-            onPick={chosen => setPickedIds(chosen.map(pin => pin.vendorId))}
+            onPick={pickedPins => setSelectedIds(pickedPins.map(pin => pin.vendorId))}
           />
         )}
-        {only && (
+        {singlePin && (
           <PinCard
-            pin={only}
-            listing={vendors.find(vendor => vendor.session.id === only.sessionId)}
-            from={search}
+            pin={singlePin}
+            listing={vendors.find(vendor => vendor.session.id === singlePin.sessionId)}
+            origin={search}
             now={now}
-            onClose={close}
+            onClose={clearSelection}
           />
         )}
       </View>
-      {picked.length > 1 && <PitchSheet pins={picked} onClose={close} />}
-    </>
+      {selectedPins.length > 1 && <PitchSheet pins={selectedPins} onClose={clearSelection} />}
+    </View>
   );
 }

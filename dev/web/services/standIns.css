@@ -33,24 +33,3 @@
 .google-pay:disabled {
   opacity: 0.4;
 }
-
-.plain-map {
-  position: relative;
-  flex: 1;
-  overflow: hidden;
-  background:
-    linear-gradient(#dfe3d3 1px, transparent 0) 0 0 / 40px 40px,
-    linear-gradient(90deg, #dfe3d3 1px, #edf0e3 0) 0 0 / 40px 40px;
-  font: 14px 'PlusJakartaSans-Bold';
-}
-
-.plain-map button {
-  position: absolute;
-  width: 44px;
-  height: 44px;
-  border: 3px solid white;
-  border-radius: 50%;
-  translate: -50% -50%;
-  color: white;
-  box-shadow: 0 2px 6px #0004;
-}
