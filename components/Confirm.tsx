@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import Button from './Button';
 import Text from './Text';
 
