@@ -20,6 +20,7 @@ import BoardScreen from '../screens/vendor-mode/board/BoardScreen';
 import VendorHomeScreen from '../screens/vendor-mode/home/VendorHomeScreen';
 import ItemEditorScreen from '../screens/vendor-mode/item/ItemEditorScreen';
 import MenuEditorScreen from '../screens/vendor-mode/menu/MenuEditorScreen';
+import ReorderScreen from '../screens/vendor-mode/menu/ReorderScreen';
 import VendorProfileScreen from '../screens/vendor-mode/profile/VendorProfileScreen';
 import RushScreen from '../screens/vendor-mode/rush/RushScreen';
 import PitchesScreen from '../screens/vendor-mode/sessions/PitchesScreen';
@@ -82,6 +83,7 @@ export default function RootStack() {
           <Stack.Screen name="VendorProfile" component={VendorProfileScreen} />
           <Stack.Screen name="MenuEditor" component={MenuEditorScreen} />
           <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+          <Stack.Screen name="Reorder" component={ReorderScreen} />
           <Stack.Screen name="OwnChart" component={OwnChartScreen} />
           <Stack.Screen name="Sessions" component={SessionsScreen} />
           <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />

@@ -35,6 +35,7 @@ export type StackParams = {
   MenuEditor: undefined;
   /** Edits `itemId`, duplicates `sourceItemId`, or else adds a dish. */
   ItemEditor: { itemId?: string; sourceItemId?: string; sectionId?: string } | undefined;
+  Reorder: { sectionId: string } | undefined;
   OwnChart: undefined;
   Sessions: undefined;
   SessionEditor: { session: OwnSession } | undefined;

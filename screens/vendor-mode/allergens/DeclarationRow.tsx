@@ -1,24 +1,20 @@
 import clsx from 'clsx';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import { memo } from 'react';
 import { View } from 'react-native';
-import { ALLERGEN_LABELS, ALLERGEN_LEVELS, type AllergenInfo } from '@trundle/shared/allergens';
+import { ALLERGEN_LABELS, ALLERGEN_LEVELS, type AllergenLevel } from '@trundle/shared/allergens';
 import { kindLabel, LEVEL_LABELS } from '@trundle/shared/allergenWords';
 import { ALLERGEN_ICONS } from '../../../components/allergens/allergenIcons';
 import Icon from '../../../components/Icon';
 import Tap from '../../../components/Tap';
 import Text from '../../../components/Text';
-import {
-  isChecked,
-  toggleAllergen,
-  type AllergenCheckbox,
-} from '../../../utils/vendor-mode/toggleAllergen';
+import type { AllergenCheckbox } from '../../../utils/vendor-mode/toggleAllergen';
 
-interface Props extends Omit<AllergenCheckbox, 'level'> {
-  value: AllergenInfo;
-  onChange(value: AllergenInfo): void;
+interface Props extends Omit<AllergenCheckbox, 'level'>, Record<AllergenLevel, boolean> {
+  onToggle(checkbox: AllergenCheckbox): void;
 }
 
-export default function DeclarationRow({ allergen, kind, value, onChange }: Props) {
+function DeclarationRow({ allergen, kind, onToggle, ...checkedLevels }: Props) {
   const name = kind ? kindLabel(kind) : ALLERGEN_LABELS[allergen];
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-1 py-1">
@@ -32,15 +28,14 @@ export default function DeclarationRow({ allergen, kind, value, onChange }: Prop
       </View>
       <View className="max-w-full flex-row gap-1">
         {ALLERGEN_LEVELS.map(level => {
-          const checkbox = { level, allergen, kind };
-          const checked = isChecked(value, checkbox);
+          const checked = checkedLevels[level];
           return (
             <Tap
               key={level}
               role="checkbox"
               aria-checked={checked}
               aria-label={`${LEVEL_LABELS[level]} ${name}`}
-              onPress={() => onChange(toggleAllergen(value, checkbox))}
+              onPress={() => onToggle({ level, allergen, kind })}
               className={clsx(
                 'shrink justify-center rounded-field border px-2',
                 checked ? 'border-ink bg-ink' : 'border-rule bg-card',
@@ -56,3 +51,5 @@ export default function DeclarationRow({ allergen, kind, value, onChange }: Prop
     </View>
   );
 }
+
+export default memo(DeclarationRow);

@@ -1,5 +1,6 @@
 import Bike from 'lucide-react-native/icons/bike';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { Order } from '@trundle/shared/api/orders';
 import { formatDay, formatTime } from '@trundle/shared/londonTime';
@@ -15,7 +16,7 @@ const FULFILMENT_BADGES = {
   delivery: { label: 'Delivery', icon: Bike, tone: 'slate' },
 } as const;
 
-export default function TicketHeader({ order, showPitch }: { order: Order; showPitch: boolean }) {
+function TicketHeader({ order, showPitch }: { order: Order; showPitch: boolean }) {
   const day = formatDay(order.readyAt, useNow());
   const dueLabel = order.fulfilment === 'delivery' ? 'Leaves' : 'Ready';
   const summaryParts = [getCustomerLabel(order), formatPence(order.totalPence)];
@@ -42,3 +43,5 @@ export default function TicketHeader({ order, showPitch }: { order: Order; showP
     </View>
   );
 }
+
+export default memo(TicketHeader);

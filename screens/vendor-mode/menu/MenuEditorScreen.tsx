@@ -1,6 +1,6 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
@@ -9,15 +9,13 @@ import Screen from '../../../components/Screen';
 import type { ScreenProps } from '../../../navigation/types';
 import { useOwnMenuQuery } from '../../../store/vendor-mode/ownMenuApi';
 import OwnMenuList from './OwnMenuList';
-import ReorderSheet from './ReorderSheet';
-import type { MenuTask } from './SectionHeading';
 import SectionSheet from './SectionSheet';
 
 export default function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor'>) {
   const query = useOwnMenuQuery(undefined, { refetchOnMountOrArgChange: true });
   const menu = query.data;
-  const [task, setTask] = useState<MenuTask>();
-  const TaskSheet = task?.kind === 'reorder' ? ReorderSheet : SectionSheet;
+  const [sheet, setSheet] = useState<{ sectionId?: string }>();
+  const openSectionSheet = useCallback((sectionId?: string) => setSheet({ sectionId }), []);
 
   return (
     <Screen
@@ -29,7 +27,7 @@ export default function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor
           <IconButton
             icon={ArrowUpDown}
             label="Reorder sections"
-            onPress={() => setTask({ kind: 'reorder' })}
+            onPress={() => navigation.navigate('Reorder')}
           />
         )
       }
@@ -40,7 +38,7 @@ export default function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor
               label="Add section"
               look="secondary"
               className="grow"
-              onPress={() => setTask({ kind: 'name' })}
+              onPress={() => openSectionSheet()}
             />
             <Button
               label="Add dish"
@@ -53,15 +51,15 @@ export default function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor
       }
     >
       {menu ? (
-        <OwnMenuList menu={menu} onTask={setTask} />
+        <OwnMenuList menu={menu} onEditSection={openSectionSheet} />
       ) : (
         <Pending what="your menu" query={query} />
       )}
-      {menu && task && (
-        <TaskSheet
+      {menu && sheet && (
+        <SectionSheet
           menu={menu}
-          section={menu.sections.find(section => section.id === task.sectionId)}
-          onClose={() => setTask(undefined)}
+          section={menu.sections.find(section => section.id === sheet.sectionId)}
+          onClose={() => setSheet(undefined)}
         />
       )}
     </Screen>

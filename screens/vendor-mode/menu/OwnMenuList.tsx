@@ -4,9 +4,14 @@ import type { Menu } from '@trundle/shared/api/menu';
 import List from '../../../components/List';
 import Notice from '../../../components/Notice';
 import OwnDishCard from './OwnDishCard';
-import SectionHeading, { type MenuTask } from './SectionHeading';
+import SectionHeading from './SectionHeading';
 
-function OwnMenuList({ menu, onTask }: { menu: Menu; onTask(task: MenuTask): void }) {
+interface Props {
+  menu: Menu;
+  onEditSection(sectionId: string): void;
+}
+
+function OwnMenuList({ menu, onEditSection }: Props) {
   if (menu.sections.length === 0)
     return (
       <Notice
@@ -22,7 +27,7 @@ function OwnMenuList({ menu, onTask }: { menu: Menu; onTask(task: MenuTask): voi
       getItemType={entry => ('items' in entry ? 'section' : 'dish')}
       renderItem={({ item: entry }) =>
         'items' in entry ? (
-          <SectionHeading section={entry} onTask={onTask} />
+          <SectionHeading section={entry} onEdit={onEditSection} />
         ) : (
           <OwnDishCard item={entry} />
         )

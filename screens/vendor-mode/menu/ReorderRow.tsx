@@ -3,6 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import { memo } from 'react';
 import { View } from 'react-native';
+import Card from '../../../components/Card';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 
@@ -21,34 +22,36 @@ interface Props {
 
 function ReorderRow({ id, name, isFirst, isLast, onMove }: Props) {
   return (
-    <Row
-      title={name}
-      trailing={
-        <View className="-mr-3 flex-row">
-          <IconButton
-            bare
-            icon={ArrowUpToLine}
-            label={`Move ${name} to the top`}
-            disabled={isFirst}
-            onPress={() => onMove({ id, direction: 'top' })}
-          />
-          <IconButton
-            bare
-            icon={ArrowUp}
-            label={`Move ${name} up`}
-            disabled={isFirst}
-            onPress={() => onMove({ id, direction: 'up' })}
-          />
-          <IconButton
-            bare
-            icon={ArrowDown}
-            label={`Move ${name} down`}
-            disabled={isLast}
-            onPress={() => onMove({ id, direction: 'down' })}
-          />
-        </View>
-      }
-    />
+    <Card flush className="px-4">
+      <Row
+        title={name}
+        trailing={
+          <View className="-mr-3 flex-row">
+            <IconButton
+              bare
+              icon={ArrowUpToLine}
+              label={`Move ${name} to the top`}
+              disabled={isFirst}
+              onPress={() => onMove({ id, direction: 'top' })}
+            />
+            <IconButton
+              bare
+              icon={ArrowUp}
+              label={`Move ${name} up`}
+              disabled={isFirst}
+              onPress={() => onMove({ id, direction: 'up' })}
+            />
+            <IconButton
+              bare
+              icon={ArrowDown}
+              label={`Move ${name} down`}
+              disabled={isLast}
+              onPress={() => onMove({ id, direction: 'down' })}
+            />
+          </View>
+        }
+      />
+    </Card>
   );
 }
 

@@ -7,20 +7,14 @@ import type { MenuSection } from '@trundle/shared/api/menu';
 import IconButton from '../../../components/IconButton';
 import Text from '../../../components/Text';
 
-/** Without `sectionId`, `name` creates a section and `reorder` applies to the list of sections. */
-export interface MenuTask {
-  kind: 'name' | 'reorder';
-  sectionId?: string;
-}
-
 interface Props {
   section: MenuSection;
-  onTask(task: MenuTask): void;
+  onEdit(sectionId: string): void;
 }
 
 export default function SectionHeading({
   section: { id: sectionId, title, items },
-  onTask,
+  onEdit,
 }: Props) {
   const { navigate } = useNavigation();
   return (
@@ -34,7 +28,7 @@ export default function SectionHeading({
           tone="muted"
           icon={ArrowUpDown}
           label={`Reorder ${title}`}
-          onPress={() => onTask({ kind: 'reorder', sectionId })}
+          onPress={() => navigate('Reorder', { sectionId })}
         />
       )}
       <IconButton
@@ -42,7 +36,7 @@ export default function SectionHeading({
         tone="muted"
         icon={Pencil}
         label={`Edit ${title}`}
-        onPress={() => onTask({ kind: 'name', sectionId })}
+        onPress={() => onEdit(sectionId)}
       />
       <IconButton
         bare

@@ -15,13 +15,13 @@ import { clean } from '../../../utils/clean';
 import { findSectionByTitle } from '../../../utils/vendor-mode/findSectionByTitle';
 import SaveButton from '../SaveButton';
 
-export interface SectionSheetProps {
+interface Props {
   menu: Menu;
   section: MenuSection | undefined;
   onClose(): void;
 }
 
-export default function SectionSheet({ menu, section, onClose }: SectionSheetProps) {
+export default function SectionSheet({ menu, section, onClose }: Props) {
   const [addSection] = useAddSectionMutation();
   const [renameSection] = useRenameSectionMutation();
   const [removeSection, removal] = useRemoveSectionMutation();
