@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { ALLERGEN_LABELS } from './allergens';
-import { readsLikeAllergy } from './allergyNotes';
+import { findMentionedAllergens, readsLikeAllergy } from './allergyNotes';
 import { always } from './test/arbitraries';
 
 it.each([
@@ -36,3 +36,14 @@ it('prompts on avoiding any of the 14, whatever else the note says', () => {
     ),
   );
 });
+
+it.each([
+  ['My son is allergic to peanuts', ['peanuts']],
+  ['nut alergy!!', ['peanuts', 'tree_nuts']],
+  ['no almonds or EGG', ['eggs', 'tree_nuts']],
+  ['coeliac and dairyfree', ['gluten', 'milk']],
+  ['no shellfish', ['crustaceans', 'molluscs']],
+  ['allergic to coconut', []],
+])('finds the allergens named in "%s"', (note, expected) =>
+  expect(findMentionedAllergens(note)).toEqual(expected),
+);

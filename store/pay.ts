@@ -1,6 +1,6 @@
 import type { Checkout, OrderRequest } from '@trundle/shared/api/checkout';
 import type { Failure } from '../services/http';
-import { tender, type Payer } from '../services/payments/tender';
+import { submitPayment, type Payer } from '../services/payments/submitPayment';
 import { pause } from '../utils/pause';
 import { send } from './api';
 import { selectBasket } from './basket';
@@ -39,15 +39,17 @@ const payFor =
   ): Thunk<Promise<unknown>> =>
   async (dispatch, _, extra) => {
     const { deviceId } = extra.credentials.current();
-    const tendered = await tender(payment, payer, extra.services).catch(extra.services.reportCrash);
+    const result = await submitPayment(payment, payer, extra.services).catch(
+      extra.services.reportCrash,
+    );
 
-    if (tendered === 'wallet_closed' || tendered === 'wallet_failed') {
-      const problem = NOT_CHARGED[tendered];
+    if (result === 'wallet_closed' || result === 'wallet_failed') {
+      const problem = NOT_CHARGED[result];
       return (await dispatch(settle(key)))
         ? dispatch(giveUp(problem))
         : dispatch(paymentFailed(problem));
     }
-    if (tendered === 'sent') {
+    if (result === 'sent') {
       const { data } = await send({ dispatch, extra }, 'POST /v1/orders/:id/confirm', {
         id: orderId,
       });

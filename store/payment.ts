@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Order } from '@trundle/shared/api/orders';
+import { changesAcknowledged } from './basket';
 import { personLeft } from './session';
 
 interface PaymentState {
@@ -33,7 +34,8 @@ export const paymentSlice = createSlice({
     }),
     outcomeSeen: withoutOutcome,
   },
-  extraReducers: builder => builder.addCase(personLeft, withoutOutcome),
+  extraReducers: builder =>
+    builder.addCase(personLeft, withoutOutcome).addCase(changesAcknowledged, withoutOutcome),
   selectors: {
     selectPaymentStage: state => state.stage,
     selectPaymentProblem: state => state.problem,

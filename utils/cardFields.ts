@@ -35,9 +35,12 @@ export function formatExpiry(text: string) {
   return digits.slice(0, 2) + (year && `/${year}`);
 }
 
-export const cardNumber = typed('Check the long number on your card', text =>
-  cardValidator.number(text).isValid ? digitsOf(text) : null,
-);
+export const parseCardNumber: FieldRule<string> = input => {
+  const digits = digitsOf(String(input));
+  if (digits === '') return { error: 'Enter your card number' };
+  if (!cardValidator.number(digits).isValid) return { error: 'Check the long number on your card' };
+  return { value: digits };
+};
 
 export const cardExpiry: FieldRule<Card['expiry']> = input => {
   const [, month, year] = /^(\d\d)\/(\d\d)$/.exec(String(input)) ?? [];

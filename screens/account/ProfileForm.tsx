@@ -76,7 +76,7 @@ export default function ProfileForm({ profile }: { profile: Profile }) {
         action={hasAddress ? { label: 'Remove', onPress: toggleAddress } : undefined}
       >
         {hasAddress ? (
-          <AddressFields control={form.control} />
+          <AddressFields form={form} />
         ) : (
           <Button label="Add an address" icon={Plus} look="secondary" onPress={toggleAddress} />
         )}

@@ -5,28 +5,29 @@ import ChoiceRow from '../../components/ChoiceRow';
 import FieldError from '../../components/forms/FieldError';
 import RowGroup from '../../components/RowGroup';
 import type { AnswersForm } from './useAnswers';
+import type { ScrollToView } from './useScrollToView';
 
 interface Props {
   form: AnswersForm;
   vendorName: string;
-  reveal(part: View | null): void;
+  scrollToView: ScrollToView;
 }
 
-export default function AllergyConsent({ form: { control }, vendorName, reveal }: Props) {
-  const box = useRef<View>(null);
+export default function AllergyConsent({ form: { control }, vendorName, scrollToView }: Props) {
+  const containerRef = useRef<View>(null);
   const { field, fieldState } = useController({
     control,
     name: 'allergy.consent',
     rules: {
-      validate: agreed =>
-        agreed || 'Tick this to tell the kitchen, or turn off "Someone has an allergy"',
+      validate: hasConsented =>
+        hasConsented || 'Tick this to tell the kitchen, or turn off "Someone has an allergy"',
     },
   });
-  // The form focuses its first faulty field, which for a tick box means scrolling to it.
-  useImperativeHandle(field.ref, () => ({ focus: () => reveal(box.current) }));
+  // A checkbox cannot take keyboard focus, so focusing this field scrolls to it.
+  useImperativeHandle(field.ref, () => ({ focus: () => scrollToView(containerRef.current) }));
 
   return (
-    <View ref={box} collapsable={false} className="gap-1.5">
+    <View ref={containerRef} collapsable={false} className="gap-1.5">
       <RowGroup>
         <ChoiceRow
           role="checkbox"

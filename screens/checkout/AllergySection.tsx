@@ -1,5 +1,5 @@
+import { memo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import type { View } from 'react-native';
 import { listAllergens } from '@trundle/shared/allergenWords';
 import { FIELDS } from '@trundle/shared/fields';
 import type { FieldRule } from '@trundle/shared/fields/rule';
@@ -10,17 +10,19 @@ import RowGroup from '../../components/RowGroup';
 import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
 import type { Basket } from '../../store/basketRules';
+import KitchenStatement from '../common/KitchenStatement';
 import AllergyConsent from './AllergyConsent';
 import { describeClashes } from './purchase';
 import type { AnswersForm } from './useAnswers';
+import type { ScrollToView } from './useScrollToView';
 
 interface Props {
   form: AnswersForm;
   basket: Basket;
-  reveal(part: View | null): void;
+  scrollToView: ScrollToView;
 }
 
-export default function AllergySection({ form, basket: { vendor, lines }, reveal }: Props) {
+function AllergySection({ form, basket: { vendor, lines }, scrollToView }: Props) {
   const { control } = form;
   const { field: declared } = useController({ control, name: 'allergy.declared' });
   const { field: allergens } = useController({
@@ -30,9 +32,9 @@ export default function AllergySection({ form, basket: { vendor, lines }, reveal
   });
   const details = useWatch({ control, name: 'allergy.details' }).trim();
   const clashes = describeClashes(lines, allergens.value);
-  const withheld = [listAllergens(allergens.value), details].filter(Boolean).join(', ');
+  const unsharedText = [listAllergens(allergens.value), details].filter(Boolean).join(', ');
 
-  const saysSomething: FieldRule<string> = text =>
+  const validateDetails: FieldRule<string> = text =>
     FIELDS.note(text).value === '' && form.getValues('allergy.allergens').length === 0
       ? { error: 'Pick an allergen, or describe the allergy here' }
       : FIELDS.note(text);
@@ -60,17 +62,21 @@ export default function AllergySection({ form, basket: { vendor, lines }, reveal
             name="allergy.details"
             label="Anything else about it"
             hint="Another food, or how severe it is"
-            rule={saysSomething}
+            rule={validateDetails}
             multiline
+            enterKeyHint="done"
+            submitBehavior="blurAndSubmit"
           />
-          <Banner tone="body" title={`In ${vendor.name}'s words`} detail={vendor.crossContact} />
-          <AllergyConsent form={form} vendorName={vendor.name} reveal={reveal} />
+          <KitchenStatement vendor={vendor} />
+          <AllergyConsent form={form} vendorName={vendor.name} scrollToView={scrollToView} />
         </>
       ) : (
-        !!withheld && (
-          <Banner tone="amber" title={`${vendor.name} won't be told about: ${withheld}`} />
+        !!unsharedText && (
+          <Banner tone="amber" title={`${vendor.name} won't be told about: ${unsharedText}`} />
         )
       )}
     </Section>
   );
 }
+
+export default memo(AllergySection);

@@ -1,14 +1,18 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
+import { memo } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import { FIELDS } from '@trundle/shared/fields';
-import { optional, type FieldRule } from '@trundle/shared/fields/rule';
+import { optional } from '@trundle/shared/fields/rule';
 import Fact from '../../components/Fact';
 import FormField from '../../components/forms/FormField';
+import { getNextKeyProps } from '../../components/forms/getNextKeyProps';
+import { useAppDispatch } from '../../hooks/useStore';
+import { outcomeSeen } from '../../store/payment';
 import {
   brandOf,
   cardExpiry,
-  cardNumber,
+  parseCardNumber,
   digitsOf,
   formatCardNumber,
   formatExpiry,
@@ -16,58 +20,72 @@ import {
 } from '../../utils/cardFields';
 import type { TypedCard } from './usePayer';
 
-type Name = keyof TypedCard;
+const HOLDER_RULE = optional(FIELDS.name);
+const MAX_SECURITY_CODE_LENGTH = 4;
 
-const HOLDER = optional(FIELDS.name);
-
-interface Props {
-  form: UseFormReturn<TypedCard>;
-  onType(): void;
-}
-
-export default function CardFields({ form: { control, setValue, setFocus }, onType }: Props) {
+/** Formats digits as they are typed or pasted, and focuses the next field once a value is valid. */
+function CardFields({ form }: { form: UseFormReturn<TypedCard> }) {
+  const { control, setValue, setFocus, clearErrors } = form;
+  const dispatch = useAppDispatch();
   const number = useWatch({ control, name: 'number' });
-  const { isSubmitted } = useFormState({ control });
 
-  /** A field that tidies its digits as they are typed or pasted, and moves on once they are whole. */
-  const digits = (
-    name: Name,
-    rule: FieldRule<unknown>,
-    format: (text: string) => string,
-    next?: Name,
-  ) => ({
-    control,
-    name,
-    rule,
-    inputMode: 'numeric' as const,
-    onChangeText(text: string) {
-      const tidy = format(text);
-      setValue(name, tidy, { shouldValidate: isSubmitted });
-      onType();
-      if (next && !rule(tidy).error) setFocus(next);
-    },
-  });
+  function updateField(name: keyof TypedCard, value: string) {
+    setValue(name, value);
+    clearErrors(name);
+    dispatch(outcomeSeen());
+  }
+
+  function updateNumber(text: string) {
+    const formatted = formatCardNumber(text);
+    updateField('number', formatted);
+    if (!parseCardNumber(formatted).error) setFocus('expiry');
+  }
+
+  function updateExpiry(text: string) {
+    const formatted = formatExpiry(text);
+    updateField('expiry', formatted);
+    if (!cardExpiry(formatted).error) setFocus('securityCode');
+  }
+
+  function updateSecurityCode(text: string) {
+    updateField('securityCode', digitsOf(text).slice(0, MAX_SECURITY_CODE_LENGTH));
+  }
 
   return (
     <>
       <FormField
-        {...digits('number', cardNumber, formatCardNumber, 'expiry')}
+        control={control}
+        name="number"
         label="Card number"
-        hint={brandOf(number).niceType}
+        hint={brandOf(number).niceType || 'Debit or credit card'}
+        rule={parseCardNumber}
+        inputMode="numeric"
         autoComplete="cc-number"
+        onChangeText={updateNumber}
+        {...getNextKeyProps(() => setFocus('expiry'))}
       />
       <View className="flex-row gap-3">
         <FormField
-          {...digits('expiry', cardExpiry, formatExpiry, 'securityCode')}
+          control={control}
+          name="expiry"
           label="Expiry date"
           placeholder="MM/YY"
+          rule={cardExpiry}
+          inputMode="numeric"
           autoComplete="cc-exp"
+          onChangeText={updateExpiry}
+          {...getNextKeyProps(() => setFocus('securityCode'))}
           className="flex-1"
         />
         <FormField
-          {...digits('securityCode', securityCodeFor(number), text => digitsOf(text).slice(0, 4))}
+          control={control}
+          name="securityCode"
           label="Security code"
+          rule={securityCodeFor(number)}
+          inputMode="numeric"
           autoComplete="cc-csc"
+          enterKeyHint="done"
+          onChangeText={updateSecurityCode}
           className="flex-1"
         />
       </View>
@@ -75,11 +93,12 @@ export default function CardFields({ form: { control, setValue, setFocus }, onTy
         control={control}
         name="holder"
         label="Name on card"
-        placeholder="If not the name above"
-        rule={HOLDER}
+        hint="Only if it differs from your name above"
+        rule={HOLDER_RULE}
         autoComplete="cc-name"
         autoCapitalize="words"
         autoCorrect={false}
+        enterKeyHint="done"
       />
       <Fact icon={Lock} tone="muted">
         Your card details go straight to our payment service, and aren't saved in the app.
@@ -87,3 +106,5 @@ export default function CardFields({ form: { control, setValue, setFocus }, onTy
     </>
   );
 }
+
+export default memo(CardFields);

@@ -1,23 +1,19 @@
 import Bike from 'lucide-react-native/icons/bike';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import type { Ref } from 'react';
 import { View } from 'react-native';
-import { distanceKm, formatDistance } from '@trundle/shared/distance';
-import { formatPence } from '@trundle/shared/money';
 import { pitchWords } from '@trundle/shared/orderWords';
-import Banner from '../../components/Banner';
-import Fact from '../../components/Fact';
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import Segmented from '../../components/Segmented';
 import type { Basket } from '../../store/basketRules';
 import AddressFields from '../common/AddressFields';
-import PositionPrompt from '../common/PositionPrompt';
+import DeliveryStatus from './DeliveryStatus';
 import type { AnswersForm } from './useAnswers';
 import type { Delivery } from './useDelivery';
 
-const WAYS = [
+const FULFILMENT_OPTIONS = [
   { value: 'collection', label: 'Collection', icon: ShoppingBag },
   { value: 'delivery', label: 'Delivery', icon: Bike },
 ] as const;
@@ -26,53 +22,32 @@ interface Props {
   form: AnswersForm;
   basket: Basket;
   delivery: Delivery;
+  /** Attached to the view around DeliveryStatus. */
+  statusRef: Ref<View>;
 }
 
-function Reach({
-  basket: { vendor, session },
-  delivery: { place, problem, choose },
-}: Omit<Props, 'form'>) {
-  if (problem) {
-    const action = { label: 'Collect instead', onPress: () => choose('collection') };
-    return (
-      <Banner tone="amber" title="Delivery isn't available" detail={problem} action={action} />
-    );
-  }
-  if (place.unknown) return <PositionPrompt {...place} />;
-  const fee = vendor.deliveryFeePence > 0 ? formatPence(vendor.deliveryFeePence) : 'free';
-  return place.point ? (
-    <Fact icon={CircleCheck} tone="bottle">
-      {formatDistance(distanceKm(session, place.point))} from {session.placeLabel}. Delivery is{' '}
-      {fee}.
-    </Fact>
-  ) : (
-    <Fact icon={Bike}>
-      Delivery is {fee}, up to {formatDistance(vendor.deliveryRadiusKm)} from {session.placeLabel}.
-    </Fact>
-  );
-}
-
-export default function FulfilmentSection({ form, basket, delivery }: Props) {
-  const { fulfilment, choose } = delivery;
+export default function FulfilmentSection({ form, basket, delivery, statusRef }: Props) {
   const { name, deliveryEnabled } = basket.vendor;
   return (
     <View className="gap-3">
       {deliveryEnabled && (
         <Segmented
           label="Collection or delivery"
-          options={WAYS}
-          value={fulfilment}
-          onChange={choose}
+          options={FULFILMENT_OPTIONS}
+          value={delivery.fulfilment}
+          onChange={delivery.choose}
         />
       )}
-      {fulfilment === 'collection' ? (
+      {delivery.fulfilment === 'collection' ? (
         <RowGroup>
           <Row icon={MapPin} title={`Collect from ${name}`} detail={pitchWords(basket)} />
         </RowGroup>
       ) : (
         <>
-          {deliveryEnabled && <AddressFields control={form.control} />}
-          <Reach basket={basket} delivery={delivery} />
+          {deliveryEnabled && <AddressFields form={form} />}
+          <View ref={statusRef} collapsable={false}>
+            <DeliveryStatus basket={basket} delivery={delivery} />
+          </View>
         </>
       )}
     </View>

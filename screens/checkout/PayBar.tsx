@@ -1,82 +1,54 @@
-import { formatPence } from '@trundle/shared/money';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import { describeDue } from '../../components/orders/orderPhrases';
-import Text from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectOnline } from '../../store/connection';
 import { selectPaymentProblem, selectPaymentStage } from '../../store/payment';
 import OfflineBanner from '../common/OfflineBanner';
 import PaymentCheckBanner from '../common/PaymentCheckBanner';
-import { obstacleOf, type Obstacle } from './obstacle';
+import type { CheckoutBlocker } from './checkoutBlocker';
+import PayButton from './PayButton';
+import PayNotice from './PayNotice';
 import type { CheckoutState } from './useCheckout';
+
+const PAYING_LABEL = 'Taking your payment';
 
 interface Props {
   checkout: CheckoutState;
-  goTo(where: Obstacle['where']): void;
+  blocker: CheckoutBlocker | null;
+  onBlockerPress(): void;
 }
 
-/** The Pay button, or the way to whatever must be mended first. */
-export default function PayBar({ checkout, goTo }: Props) {
-  const { googlePay } = useServices();
-  const online = useAppSelector(selectOnline);
+/** The footer: at most one banner, above the Pay button or the action that resolves `blocker`. */
+export default function PayBar({ checkout, blocker, onBlockerPress }: Props) {
+  const isOnline = useAppSelector(selectOnline);
   const stage = useAppSelector(selectPaymentStage);
-  const problem = useAppSelector(selectPaymentProblem);
-  useAnnouncement(stage === 'paying' ? 'Taking your payment' : undefined);
+  const paymentError = useAppSelector(selectPaymentProblem);
+  useAnnouncement(stage === 'paying' ? PAYING_LABEL : undefined);
 
-  const {
-    totals,
-    time: { readyAt, now },
-    delivery: { fulfilment },
-    payer,
-    submit,
-  } = checkout;
-  const total = formatPence(totals.totalPence);
-  const busy = stage !== 'idle';
-  const obstacle = busy ? null : obstacleOf(checkout);
-  const warning = obstacle?.why ?? problem;
-  const disabled = !online || !readyAt;
-  const byGoogle = payer.method === 'google_pay' && !busy;
+  function renderBanner() {
+    const errorMessage = blocker?.message ?? paymentError;
+    if (stage === 'checking') return <PaymentCheckBanner />;
+    if (!isOnline)
+      return <OfflineBanner detail={errorMessage ?? "You can pay once you're back online."} />;
+    if (errorMessage) return <Banner tone="chilli" title={errorMessage} />;
+    return null;
+  }
 
-  const summary = [
-    readyAt && describeDue({ fulfilment, readyAt }, now),
-    byGoogle && total,
-    totals.deliveryFeePence > 0 && `includes ${formatPence(totals.deliveryFeePence)} delivery`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  function renderButton() {
+    if (stage === 'paying')
+      return <Button label={PAYING_LABEL} busy onPress={checkout.submitForm} />;
+    if (stage === 'checking') return <Button label="Checking" busy onPress={checkout.submitForm} />;
+    if (blocker)
+      return <Button label={blocker.actionLabel} look="secondary" onPress={onBlockerPress} />;
+    return <PayButton checkout={checkout} />;
+  }
 
+  const banner = renderBanner();
   return (
     <>
-      {stage === 'checking' ? (
-        <PaymentCheckBanner />
-      ) : (
-        <OfflineBanner detail="You can pay once you're back online." />
-      )}
-      {!!warning && <Banner tone="chilli" title={warning} />}
-      {obstacle ? (
-        <Button label={obstacle.label} look="secondary" onPress={() => goTo(obstacle.where)} />
-      ) : (
-        <>
-          {online && stage !== 'checking' && (
-            <Text variant="small" tone="body" maxFontSizeMultiplier={1.3} className="text-center">
-              {busy ? 'Taking your payment…' : summary}
-            </Text>
-          )}
-          {byGoogle ? (
-            <googlePay.Button onPress={submit} disabled={disabled} />
-          ) : (
-            <Button
-              label={`Pay ${total}`}
-              busy={busy}
-              disabled={disabled && !busy}
-              onPress={submit}
-            />
-          )}
-        </>
-      )}
+      {banner && <PayNotice>{banner}</PayNotice>}
+      {renderButton()}
     </>
   );
 }

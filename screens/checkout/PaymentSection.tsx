@@ -1,7 +1,5 @@
 import Section from '../../components/Section';
 import Segmented from '../../components/Segmented';
-import { useAppDispatch } from '../../hooks/useStore';
-import { outcomeSeen } from '../../store/payment';
 import CardFields from './CardFields';
 import type { PayerChoice } from './usePayer';
 
@@ -11,20 +9,17 @@ const METHODS = [
 ] as const;
 
 export default function PaymentSection({ payer }: { payer: PayerChoice }) {
-  const dispatch = useAppDispatch();
   return (
-    <Section title="Payment" hint="The money is held now, and taken when the vendor accepts.">
+    <Section title="Payment" hint="Held now, and only taken if the vendor accepts.">
       {payer.hasGooglePay && (
         <Segmented
           label="Pay with"
           options={METHODS}
           value={payer.method}
-          onChange={payer.choose}
+          onChange={method => payer.selectMethod(method)}
         />
       )}
-      {payer.method === 'card' && (
-        <CardFields form={payer.cardForm} onType={() => dispatch(outcomeSeen())} />
-      )}
+      {payer.method === 'card' && <CardFields form={payer.cardForm} />}
     </Section>
   );
 }

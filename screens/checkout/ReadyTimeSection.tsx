@@ -1,89 +1,70 @@
-import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { View } from 'react-native';
+import type { IsoTime } from '@trundle/shared/api/common';
 import type { Fulfilment } from '@trundle/shared/api/orders';
-import { formatDay, formatTime } from '@trundle/shared/londonTime';
+import { formatTime } from '@trundle/shared/londonTime';
 import { MESSAGES } from '@trundle/shared/messages';
 import Banner from '../../components/Banner';
-import Chip from '../../components/Chip';
+import { formatDayInSentence } from '../../components/orders/orderPhrases';
 import Section from '../../components/Section';
 import { useServices } from '../../hooks/useServices';
 import { nearestFreeSlot } from './readyTimes';
+import SlotChips from './SlotChips';
 import type { ReadyTime } from './useReadyTime';
 
-const SHOWN = 6;
+const TITLE_PREFIXES = { collection: 'Ready', delivery: 'Leaves the vendor' };
 
-const TITLES = { collection: 'Ready at', delivery: 'Leaves the vendor at' };
+function explainNoSlots({ slots, pausedUntil }: ReadyTime) {
+  if (pausedUntil) return `Orders are paused until ${formatTime(pausedUntil)}.`;
+  return slots.length > 0 ? 'Every time here is full.' : 'There are no times left here.';
+}
 
-export default function ReadyTimeSection({
-  time,
-  fulfilment,
-}: {
-  time: ReadyTime;
+interface Props {
+  readyTime: ReadyTime;
   fulfilment: Fulfilment;
-}) {
+}
+
+export default function ReadyTimeSection({ readyTime, fulfilment }: Props) {
   const { DateTimePicker } = useServices();
-  const { slots, readyAt, lost, choose, now } = time;
-  const [picking, setPicking] = useState(false);
-  const [nudged, setNudged] = useState<{ wanted: string; to: string }>();
+  const { slots, readyAt, unavailableSlot, selectTime, now } = readyTime;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [adjustment, setAdjustment] = useState<{ requestedTime: string; slotAt: IsoTime }>();
 
-  function pick(wanted: string) {
-    setPicking(false);
-    const to = nearestFreeSlot(slots, wanted);
-    if (!to) return;
-    choose(to);
-    setNudged(formatTime(to) === wanted ? undefined : { wanted, to });
+  function selectNearestSlot(requestedTime: string) {
+    setIsPickerOpen(false);
+    const slotAt = nearestFreeSlot(slots, requestedTime);
+    if (!slotAt) return;
+    selectTime(slotAt);
+    setAdjustment(formatTime(slotAt) === requestedTime ? undefined : { requestedTime, slotAt });
   }
 
-  if (time.noneLeft) {
-    const why = slots.length > 0 ? 'Every time here is full.' : 'There are no times left here.';
-    return (
-      <Banner
-        tone="chilli"
-        title={MESSAGES.notTakingOrders}
-        detail={`${why} Your basket shows any other days.`}
-      />
-    );
+  const displayedAt = readyAt ?? slots.find(slot => !slot.full)?.at;
+  if (!displayedAt) {
+    const detail = `${explainNoSlots(readyTime)} Your basket shows any other days.`;
+    return <Banner tone="chilli" title={MESSAGES.notTakingOrders} detail={detail} />;
   }
-  const anchor = readyAt ?? slots.find(slot => !slot.full)?.at;
-  if (!anchor) return null;
   return (
-    <Section title={TITLES[fulfilment]} hint={formatDay(anchor, now)}>
-      {lost && (
+    <Section title={`${TITLE_PREFIXES[fulfilment]} ${formatDayInSentence(displayedAt, now)} at`}>
+      {unavailableSlot && (
         <Banner
           tone="amber"
-          title={`${formatTime(lost.at)} is ${lost.full ? 'now full' : 'no longer available'}`}
+          title={`${formatTime(unavailableSlot.at)} is ${unavailableSlot.full ? 'now full' : 'no longer available'}`}
           detail="Pick the time that suits you instead."
         />
       )}
-      <View className="flex-row flex-wrap gap-2">
-        {slots
-          .filter(({ at }, index) => index < SHOWN || at === anchor)
-          .map(({ at, full }) => (
-            <Chip
-              key={at}
-              role="radio"
-              label={full ? `${formatTime(at)} Full` : formatTime(at)}
-              selected={at === readyAt}
-              disabled={full}
-              onPress={() => choose(at)}
-            />
-          ))}
-        <Chip role="button" label="Another time" icon={Clock} onPress={() => setPicking(true)} />
-      </View>
-      {nudged && nudged.to === readyAt && (
+      <SlotChips readyTime={readyTime} onOpenPicker={() => setIsPickerOpen(true)} />
+      {adjustment && adjustment.slotAt === readyAt && (
         <Banner
           tone="amber"
-          title={`${nudged.wanted} isn't available. The nearest is ${formatTime(readyAt)}.`}
+          title={`${adjustment.requestedTime} isn't available. The nearest is ${formatTime(readyAt)}.`}
         />
       )}
-      {picking && (
+      {isPickerOpen && (
         <DateTimePicker
           mode="time"
           title="Pick a time"
-          value={formatTime(anchor)}
-          onPick={pick}
-          onCancel={() => setPicking(false)}
+          value={formatTime(displayedAt)}
+          onPick={selectNearestSlot}
+          onCancel={() => setIsPickerOpen(false)}
         />
       )}
     </Section>

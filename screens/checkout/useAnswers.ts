@@ -13,11 +13,11 @@ export type AnswersForm = UseFormReturn<CheckoutAnswers>;
 export function useAnswers(basket: Basket, profile?: Profile): AnswersForm {
   const dispatch = useAppDispatch();
   const offered = useAppSelector(selectMyAllergens);
-  // Read once rather than selected, or each key would draw the whole screen again.
+  // Read once instead of subscribed to, or each keystroke would re-render the whole screen.
   const [defaultValues] = useState(() =>
     dispatch((_, getState) => startingAnswers(getState().checkoutDraft, basket, offered, profile)),
   );
-  const form = useForm({ defaultValues });
+  const form = useForm({ defaultValues, shouldFocusError: false });
 
   const { subscribe } = form;
   const { vendorId, id: sessionId } = basket.session;

@@ -5,6 +5,7 @@ import { useConfirm } from '../../components/Confirm';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { Basket } from '../../store/basketRules';
+import type { CheckoutAnswers } from '../../store/checkoutDraft';
 import { pay, type Purchase } from '../../store/pay';
 import { describeClashes, purchaseOf } from './purchase';
 import { useAnswers } from './useAnswers';
@@ -14,39 +15,57 @@ import { useReadyTime } from './useReadyTime';
 
 export type CheckoutState = ReturnType<typeof useCheckout>;
 
+/** Top to bottom. The form's own order is mount order, which differs for conditional fields. */
+const FIELD_ORDER = [
+  'address.line1',
+  'address.town',
+  'address.postcode',
+  'customerName',
+  'phone',
+  'email',
+  'allergy.details',
+  'allergy.consent',
+  'note',
+  'clearedNote',
+] as const;
+
 export function useCheckout(basket: Basket, profile?: Profile) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const form = useAnswers(basket, profile);
   const delivery = useDelivery(form, basket, profile);
-  const time = useReadyTime(form, basket);
+  const readyTime = useReadyTime(form, basket);
   const payer = usePayer();
 
-  async function acceptsClashes({ allergy }: Purchase) {
+  async function confirmClashes({ allergy }: Purchase) {
     const message = describeClashes(basket.lines, allergy?.allergens ?? []);
-    const title = 'Your order has an allergen that you declared';
-    return (
-      !message ||
-      confirm({
-        title,
-        message,
-        confirmLabel: 'Order anyway',
-        cancelLabel: 'Go back',
-        danger: true,
-      })
-    );
+    if (!message) return true;
+    return confirm({
+      title: 'Your order has an allergen that you declared',
+      message,
+      confirmLabel: 'Order anyway',
+      cancelLabel: 'Go back',
+      danger: true,
+    });
   }
 
-  const { submit } = useSubmit(form, async answers => {
-    const { readyAt } = time;
+  async function placeOrder(answers: CheckoutAnswers) {
+    const { readyAt } = readyTime;
     if (!readyAt) return;
     const purchase = purchaseOf(basket, { ...answers, readyAt }, delivery.place.position);
-    await payer.withPayer(purchase.customerName, async chosen => {
-      Keyboard.dismiss();
-      if (await acceptsClashes(purchase)) await dispatch(pay(purchase, chosen));
-    });
-  });
+    const validPayer = await payer.getPayer(purchase.customerName);
+    if (!validPayer) return;
+    Keyboard.dismiss();
+    if (await confirmClashes(purchase)) await dispatch(pay(purchase, validPayer));
+  }
+
+  const submission = useSubmit(form, placeOrder);
+  async function submitForm() {
+    await submission.submit();
+    const firstInvalidField = FIELD_ORDER.find(name => form.getFieldState(name).invalid);
+    if (firstInvalidField) form.setFocus(firstInvalidField);
+  }
 
   const totals = totalsOf(basket.lines, delivery.fulfilment, basket.vendor.deliveryFeePence);
-  return { basket, form, delivery, time, payer, totals, submit };
+  return { basket, form, delivery, readyTime, payer, totals, submitForm };
 }

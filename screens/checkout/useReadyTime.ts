@@ -1,14 +1,17 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import type { IsoTime } from '@trundle/shared/api/common';
+import type { Slot } from '@trundle/shared/api/vendors';
 import { toIso } from '@trundle/shared/londonTime';
-import { readySlots } from '@trundle/shared/trading';
+import { isPaused, readySlots } from '@trundle/shared/trading';
 import { useNow } from '../../hooks/useNow';
+import { useAppSelector } from '../../hooks/useStore';
 import type { Basket } from '../../store/basketRules';
+import { selectPaymentStage } from '../../store/payment';
 import { useSlotsQuery } from '../../store/vendorApi';
 import type { AnswersForm } from './useAnswers';
 
-const FRESH = {
+const POLLING_OPTIONS = {
   refetchOnMountOrArgChange: true,
   pollingInterval: 30_000,
   skipPollingIfUnfocused: true,
@@ -16,28 +19,40 @@ const FRESH = {
 
 export type ReadyTime = ReturnType<typeof useReadyTime>;
 
-/** The earliest free slot is chosen once. If it then lapses or fills, only the customer moves it. */
+/** Preselects the earliest free slot once. If that slot expires or fills, only the customer changes it. */
 export function useReadyTime({ control }: AnswersForm, { vendor, session }: Basket) {
   const now = useNow();
-  const { data, isFetching } = useSlotsQuery({ id: session.id }, FRESH);
+  const isPaying = useAppSelector(selectPaymentStage) !== 'idle';
+  // Skipped while paying, because the customer's own hold would make the selected slot look full.
+  const { data, isFetching } = useSlotsQuery(
+    { id: session.id },
+    { ...POLLING_OPTIONS, skip: isPaying },
+  );
   const { field } = useController({ control, name: 'readyAt' });
-  const [suggested, setSuggested] = useState<IsoTime>();
+  const [defaultTime, setDefaultTime] = useState<IsoTime>();
 
   const times = readySlots(vendor, session, now).map(toIso);
   const slots =
     data?.slots.filter(({ at }) => times.includes(at)) ?? times.map(at => ({ at, full: false }));
-  const earliest = slots.find(slot => !slot.full)?.at;
-  if (!suggested && earliest && !isFetching) setSuggested(earliest);
+  const firstFreeSlot = slots.find(slot => !slot.full);
+  if (!defaultTime && firstFreeSlot && !isFetching) setDefaultTime(firstFreeSlot.at);
 
-  const readyAt = field.value ?? suggested;
-  const chosen = slots.find(slot => slot.at === readyAt);
+  const selectedTime = field.value ?? defaultTime;
+  const selectedSlot = slots.find(slot => slot.at === selectedTime);
+  const isAvailable = selectedSlot?.full === false;
+  let unavailableSlot: Slot | undefined;
+  if (selectedTime && !isAvailable)
+    unavailableSlot = selectedSlot ?? { at: selectedTime, full: false };
+
   return {
     now,
     slots,
-    noneLeft: !earliest && !isFetching,
-    /** Set only while it can be ordered for. */
-    readyAt: chosen?.full === false ? readyAt : undefined,
-    lost: readyAt && chosen?.full !== false ? { at: readyAt, full: !!chosen } : undefined,
-    choose: (at: IsoTime) => field.onChange(at),
+    hasFreeSlot: !!firstFreeSlot,
+    pausedUntil: isPaused(vendor, session, now) ? vendor.pausedUntil : null,
+    /** The selected time, if it is available. */
+    readyAt: isAvailable ? selectedTime : undefined,
+    /** The selected slot, if it is full or has expired. */
+    unavailableSlot,
+    selectTime: (at: IsoTime) => field.onChange(at),
   };
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -41,6 +42,9 @@ export default function OrderCard({ order, now, children }: Props) {
             </Text>
             {order.corrections.length > 0 && (
               <Badge label="Allergen correction" icon={OctagonAlert} tone="chilli" solid={live} />
+            )}
+            {live && !!order.sessionMovedAt && (
+              <Badge label="New pitch or hours" icon={MapPin} tone="amber" />
             )}
           </View>
           <Text variant="strong">{order.vendor.name}</Text>

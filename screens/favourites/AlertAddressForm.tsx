@@ -29,7 +29,7 @@ export default function AlertAddressForm() {
       title="First, near where?"
       hint="Alerts are measured from your address. We'll keep it in your profile, for deliveries too."
     >
-      <AddressFields control={form.control} />
+      <AddressFields form={form} />
       {place.unknown && <PositionPrompt {...place} />}
       {failure && <Banner tone="chilli" title={failure.message} />}
       <Button label="Turn on alerts" busy={busy} onPress={submit} />

@@ -2,7 +2,7 @@ import { listAllergens } from '@trundle/shared/allergenWords';
 import type { Order } from '@trundle/shared/api/orders';
 import { isLive } from '@trundle/shared/orderStatus';
 import Banner from '../../components/Banner';
-import { dayAndTime } from '../../components/orders/orderPhrases';
+import { formatDayAndTime } from '../../components/orders/orderPhrases';
 import { useAnnouncement } from '../../components/useAnnouncement';
 
 export default function AllergyReceipt({
@@ -13,7 +13,7 @@ export default function AllergyReceipt({
   now: number;
 }) {
   const seen = allergySeenAt
-    ? `The kitchen saw your allergy ${dayAndTime(allergySeenAt, now)}`
+    ? `The kitchen saw your allergy ${formatDayAndTime(allergySeenAt, now)}`
     : undefined;
   useAnnouncement(seen);
   if (!allergy) return null;

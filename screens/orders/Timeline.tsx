@@ -15,17 +15,17 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 
-function Dot({ status, reached }: { status: OrderStatus; reached: boolean }) {
-  const failed = moneyGoal(status) === 'returned';
-  const fill = failed ? 'bg-chilli' : 'bg-bottle';
+function Dot({ status, isReached }: { status: OrderStatus; isReached: boolean }) {
+  if (!isReached) return <View className="m-[7px] h-2.5 w-2.5 rounded-full bg-rule-strong" />;
+  const isFailure = moneyGoal(status) === 'returned';
   return (
     <View
       className={clsx(
         'h-6 w-6 items-center justify-center rounded-full',
-        reached ? fill : 'border-2 border-rule-strong',
+        isFailure ? 'bg-chilli' : 'bg-bottle',
       )}
     >
-      {reached && <Icon as={failed ? X : Check} size={14} tone="white" />}
+      <Icon as={isFailure ? X : Check} size={14} tone="white" />
     </View>
   );
 }
@@ -54,7 +54,7 @@ export default function Timeline({ order, now }: { order: Order; now: number }) 
             className="flex-row gap-3"
           >
             <View className="items-center">
-              <Dot status={status} reached={!!at} />
+              <Dot status={status} isReached={!!at} />
               {next && (
                 <View className={clsx('w-0.5 flex-1', timeOf(next) ? 'bg-bottle' : 'bg-rule')} />
               )}

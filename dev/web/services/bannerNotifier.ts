@@ -29,7 +29,12 @@ export function bannerNotifier(startingPermission: string | null): Notifier {
     },
     clear: async () => tray.replaceChildren(),
     permissionState: async () => permission,
-    requestPermission: async () => (permission = permission === 'denied' ? 'denied' : 'granted'),
+    async requestPermission() {
+      if (permission !== 'denied') permission = 'granted';
+      // On a phone, closing the system's permission dialog changes AppState.
+      document.dispatchEvent(new Event('visibilitychange'));
+      return permission;
+    },
     async openSettings() {
       permission = 'granted';
       // As if the person had been to Settings and come back.

@@ -8,13 +8,13 @@ import { googleWallet } from './googleWallet';
 export type BankPage = Pick<ThreeDSecureViewProps, 'url' | 'returnUrl'>;
 
 export interface Payer {
-  means: Card | 'google_pay';
-  /** Shows 3-D Secure. It resolves with false if the customer closes it before it returns. */
-  visitBank(page: BankPage): Promise<boolean>;
+  method: Card | 'google_pay';
+  /** Shows 3-D Secure. Resolves to false if the customer closes it before it reaches `returnUrl`. */
+  openBankPage(page: BankPage): Promise<boolean>;
 }
 
-interface Confirmed {
-  next_action?: { redirect_to_url?: string } | null;
+interface ConfirmResponse {
+  next_action?: { type: string; redirect_to_url?: string } | null;
 }
 
 const byCard = ({ number, expiry, securityCode, holder }: Card) => ({
@@ -47,22 +47,32 @@ function browserInfo(appVersion: string) {
 }
 
 /**
- * Sends a card or a Google Pay token straight to the switch. After `wallet_closed` or
- * `wallet_failed` nothing was sent; otherwise only our server can say what came of it.
+ * Sends a card or a Google Pay token directly to the switch. After `wallet_closed` or
+ * `wallet_failed` nothing was sent. After any other result, only the server knows the outcome.
  */
-export async function tender(
+export async function submitPayment(
   payment: PaymentHandle,
-  { means, visitBank }: Payer,
+  { method, openBankPage }: Payer,
   services: Services,
 ) {
-  const method =
-    means === 'google_pay' ? await googleWallet(payment, services.googlePay) : byCard(means);
-  if (typeof method === 'string') return method;
+  const methodData =
+    method === 'google_pay' ? await googleWallet(payment, services.googlePay) : byCard(method);
+  if (typeof methodData === 'string') return methodData;
 
-  const reply = await callSwitch<Confirmed>(payment, `${payment.paymentId}/confirm`, {
-    ...method,
+  const response = await callSwitch<ConfirmResponse>(payment, `${payment.paymentId}/confirm`, {
+    ...methodData,
     browser_info: browserInfo(services.appVersion),
   });
-  const url = reply?.next_action?.redirect_to_url;
-  return !url || (await visitBank({ url, returnUrl: payment.returnUrl })) ? 'sent' : 'bank_closed';
+  const nextAction = response?.next_action;
+  if (!nextAction) return 'sent';
+  if (!nextAction.redirect_to_url)
+    throw new Error(
+      `Unsupported next_action.type "${nextAction.type}": expected "redirect_to_url".`,
+    );
+
+  const hasReturned = await openBankPage({
+    url: nextAction.redirect_to_url,
+    returnUrl: payment.returnUrl,
+  });
+  return hasReturned ? 'sent' : 'bank_closed';
 }

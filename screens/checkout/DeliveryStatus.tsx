@@ -1,0 +1,44 @@
+import Bike from 'lucide-react-native/icons/bike';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { distanceKm, formatDistance } from '@trundle/shared/distance';
+import { formatPence } from '@trundle/shared/money';
+import Banner from '../../components/Banner';
+import Fact from '../../components/Fact';
+import type { Basket } from '../../store/basketRules';
+import PositionPrompt from '../common/PositionPrompt';
+import type { Delivery } from './useDelivery';
+
+/** The result of checking the typed postcode against the delivery radius. */
+export default function DeliveryStatus({
+  basket,
+  delivery,
+}: {
+  basket: Basket;
+  delivery: Delivery;
+}) {
+  const { vendor, session } = basket;
+  const { place, problem, choose } = delivery;
+  if (problem) {
+    const action = { label: 'Collect instead', onPress: () => choose('collection') };
+    return (
+      <Banner tone="amber" title="Delivery isn't available" detail={problem} action={action} />
+    );
+  }
+  if (place.unknown) return <PositionPrompt {...place} />;
+
+  const fee = vendor.deliveryFeePence > 0 ? formatPence(vendor.deliveryFeePence) : 'free';
+  if (!place.point) {
+    return (
+      <Fact icon={Bike}>
+        Delivery is {fee}, up to {formatDistance(vendor.deliveryRadiusKm)} from {session.placeLabel}
+        .
+      </Fact>
+    );
+  }
+  return (
+    <Fact icon={CircleCheck} tone="bottle">
+      {formatDistance(distanceKm(session, place.point))} from {session.placeLabel}. Delivery is{' '}
+      {fee}.
+    </Fact>
+  );
+}
