@@ -26,17 +26,15 @@ export default function CancelSession({
 
   async function confirmCancellation(andLater: boolean) {
     const dates = `${formatDate(session.startsAt)}${andLater ? ' and every week after' : ''}`;
-    // A session with live orders is confirmed by runWithConfirmation instead.
-    if (session.liveOrders === 0) {
-      const isConfirmed = await confirm({
-        title: `Cancel ${dates}?`,
-        message: `Customers won't see you at ${session.placeLabel} then.`,
-        confirmLabel: 'Yes, cancel',
-        cancelLabel: 'Keep it',
-        danger: true,
-      });
-      if (!isConfirmed) return;
-    }
+
+    const isConfirmed = await confirm({
+      title: `Cancel ${dates}?`,
+      message: `Customers won't see you at ${session.placeLabel} then.`,
+      confirmLabel: 'Yes, cancel',
+      cancelLabel: 'Keep it',
+      danger: true,
+    });
+    if (!isConfirmed) return;
     try {
       const isCancelled = await runWithConfirmation(confirmed =>
         cancelSession({ id: session.id, body: { andLater, confirmed } }).unwrap(),
