@@ -12,3 +12,6 @@ export function useValueAfterPaint<T>(value: T, initialValue = value): T {
   }, [value]);
   return delayedValue;
 }
+
+/** False during a component's first frame, so that a screen's transition starts before its list mounts. */
+export const useHasPainted = () => useValueAfterPaint(true, false);

@@ -31,6 +31,7 @@ export function useDishChoice(item: MenuItem, editedLine?: OrderLine) {
   return {
     line,
     maxQuantity,
+    hasRequiredChoices: !unmetGroup,
     isValid: isItemOnSale(item) && !unmetGroup && maxQuantity > 0,
     /** Why the line is invalid, or why its quantity cannot increase. */
     hint: getHint(),

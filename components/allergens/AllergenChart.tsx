@@ -10,7 +10,7 @@ import { formatLondon } from '@trundle/shared/londonTime';
 import Fact from '../Fact';
 import List from '../List';
 import Text from '../Text';
-import { useValueAfterPaint } from '../useValueAfterPaint';
+import { useHasPainted } from '../useValueAfterPaint';
 import ChartColumns from './ChartColumns';
 import ChartLine from './ChartLine';
 
@@ -27,12 +27,11 @@ type ChartEntry =
   | { type: 'heading'; id: string; title: string }
   | { type: 'row'; id: string; row: ChartRow };
 
-const COLUMNS_ONLY: ChartEntry[] = [{ type: 'columns', id: 'columns' }];
 const STICKY_INDICES = [0];
 const NO_ALLERGENS: Allergen[] = [];
 
 function buildEntries(menu: Menu): ChartEntry[] {
-  const entries = [...COLUMNS_ONLY];
+  const entries: ChartEntry[] = [{ type: 'columns', id: 'columns' }];
   for (const { id, title, rows } of buildChartSections(menu)) {
     entries.push({ type: 'heading', id, title });
     for (const row of rows) entries.push({ type: 'row', id: row.id, row });
@@ -48,9 +47,8 @@ const getRecyclingType = (entry: ChartEntry) =>
 
 /** A scrolling list of every dish and option in `menu`, by allergen. */
 export default function AllergenChart({ menu, avoided = NO_ALLERGENS, onPressRow, header }: Props) {
-  const allEntries = useMemo(() => buildEntries(menu), [menu]);
-  // The rows follow in a second render, so that the screen's transition starts at once.
-  const entries = useValueAfterPaint(allEntries, COLUMNS_ONLY);
+  const hasPainted = useHasPainted();
+  const entries = useMemo(() => buildEntries(menu), [menu]);
   const confirmedAt = menu.allergensConfirmedAt;
 
   const renderEntry = useCallback<ListRenderItem<ChartEntry>>(
@@ -75,6 +73,7 @@ export default function AllergenChart({ menu, avoided = NO_ALLERGENS, onPressRow
     [avoided, onPressRow],
   );
 
+  if (!hasPainted) return null;
   return (
     <List
       data={entries}
@@ -92,7 +91,7 @@ export default function AllergenChart({ menu, avoided = NO_ALLERGENS, onPressRow
               ? `Last confirmed ${formatLondon(confirmedAt, 'd MMMM yyyy')}`
               : 'Not yet confirmed by the vendor'}
           </Fact>
-          <Fact icon={Plus}>An option adds to its dish's allergens. It never takes one away.</Fact>
+          <Fact icon={Plus}>Options only add to a dish's allergens.</Fact>
         </View>
       }
     />

@@ -15,17 +15,23 @@ import { ALLERGEN_ICONS } from './allergenIcons';
 
 interface Props {
   info: AllergenInfo;
-  /** These stand out, with a warning sign in place of their own icon. */
+  /** Highlighted, with a warning icon instead of their own. */
   avoided?: readonly Allergen[];
-  /** Other words for the two levels, such as "Adds" on an option. */
+  /** Overrides the level labels, such as "Adds" for an option. */
   labels?: Record<AllergenLevel, string>;
 }
 
-/** The one way that allergens are drawn: in words with an icon, wrapping and never cut off. */
+function getBadgeStyle(allergen: Allergen, level: AllergenLevel, avoided: readonly Allergen[]) {
+  if (avoided.includes(allergen))
+    return { icon: OctagonAlert, tone: 'chilli', solid: true } as const;
+  return { icon: ALLERGEN_ICONS[allergen], tone: level === 'contains' ? 'amber' : 'body' } as const;
+}
+
+/** Wrapping tags with text and an icon. They are keyed by index, so that a recycled row reuses its views. */
 function AllergenTags({ info, avoided = [], labels = LEVEL_LABELS }: Props) {
   if (!listsAny(info)) {
     return (
-      <Text variant="small" tone={info.none ? 'muted' : 'chilli'}>
+      <Text variant="small" tone={info.none ? 'body' : 'chilli'}>
         {describeAllergens(info)}
       </Text>
     );
@@ -37,18 +43,9 @@ function AllergenTags({ info, avoided = [], labels = LEVEL_LABELS }: Props) {
           <Text variant="small" tone="body" className="mr-0.5">
             {labels[level]}
           </Text>
-          {allergenTags(info[level]).map(({ allergen, label }) =>
-            avoided.includes(allergen) ? (
-              <Badge key={allergen} label={label} icon={OctagonAlert} tone="chilli" solid />
-            ) : (
-              <Badge
-                key={allergen}
-                label={label}
-                icon={ALLERGEN_ICONS[allergen]}
-                tone={level === 'contains' ? 'amber' : 'body'}
-              />
-            ),
-          )}
+          {allergenTags(info[level]).map(({ allergen, label }, index) => (
+            <Badge key={index} label={label} {...getBadgeStyle(allergen, level, avoided)} />
+          ))}
         </View>
       ))}
     </View>

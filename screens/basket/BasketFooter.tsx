@@ -41,7 +41,7 @@ export default function BasketFooter({ basket, now }: { basket: Basket; now: num
       )}
       {!blocker && listsAny(clashes) && (
         <Text variant="label" tone="chilli" maxFontSizeMultiplier={1.3}>
-          This order {allergenPhrase(clashes)}
+          On your list: this order {allergenPhrase(clashes)}
         </Text>
       )}
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">

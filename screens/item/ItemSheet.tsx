@@ -39,10 +39,8 @@ export default function ItemSheet({
   onSubmit,
   onClose,
 }: Props) {
-  const { line, maxQuantity, isValid, hint, setQuantity, onToggle } = useDishChoice(
-    item,
-    editedLine,
-  );
+  const { line, maxQuantity, hasRequiredChoices, isValid, hint, setQuantity, onToggle } =
+    useDishChoice(item, editedLine);
   const confirmClashes = useClashQuestion();
   const isSubmitting = useRef(false);
   const { height: windowHeight } = useWindowDimensions();
@@ -60,9 +58,8 @@ export default function ItemSheet({
   }
 
   const hasOptions = item.groups.length > 0;
-  const combinedList = (
-    <AllergenList live title="Allergens with your choices" info={line.allergens} />
-  );
+  const listTitle = hasRequiredChoices ? 'Allergens with your choices' : 'Allergens so far';
+  const combinedList = <AllergenList live title={listTitle} info={line.allergens} />;
   const footerHint = isClosed ? MESSAGES.notTakingOrders : hint;
   useAnnouncement(footerHint);
 

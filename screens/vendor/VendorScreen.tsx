@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { MenuItem } from '@trundle/shared/api/menu';
 import Pending from '../../components/Pending';
 import Screen from '../../components/Screen';
+import { useHasPainted } from '../../components/useValueAfterPaint';
 import { useOffer } from '../../hooks/useOffer';
 import type { ScreenProps } from '../../navigation/types';
 import AddSheet from './AddSheet';
@@ -11,10 +12,11 @@ import MenuList from './MenuList';
 
 export default function VendorScreen({ route: { params } }: ScreenProps<'Vendor'>) {
   const { offer, menu, query } = useOffer(params.vendorId);
+  const hasPainted = useHasPainted();
   // A snapshot, so that a refetch cannot change an open sheet. The basket reports any difference.
   const [openItem, setOpenItem] = useState<MenuItem>();
 
-  if (!offer || !menu) {
+  if (!offer || !menu || !hasPainted) {
     return (
       <Screen title="Menu">
         <Pending what="this menu" query={query} />
