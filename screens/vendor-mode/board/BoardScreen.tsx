@@ -13,6 +13,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { selectOnline } from '../../../store/connection';
 import { useBoardQuery } from '../../../store/vendor-mode/boardApi';
 import { LANES } from '../../../utils/vendor-mode/lanes';
+import AfterFirstPaint from '../AfterFirstPaint';
 import LaneBar from './LaneBar';
 import StaleBanner from './StaleBanner';
 import TicketList from './TicketList';
@@ -61,7 +62,9 @@ export default function BoardScreen({ navigation, route: { params } }: ScreenPro
     >
       {board && isStale && <StaleBanner online={online} fetchedAt={board.now} />}
       {board ? (
-        <TicketList lanes={lanes} lane={renderedLane} isStale={isStale} target={params} />
+        <AfterFirstPaint>
+          <TicketList lanes={lanes} lane={renderedLane} isStale={isStale} target={params} />
+        </AfterFirstPaint>
       ) : (
         <Pending what="your orders" query={query} />
       )}

@@ -1,14 +1,14 @@
-import type { Control } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import { FIELDS } from '@trundle/shared/fields';
 import FormField from '../../../components/forms/FormField';
+import { getNextKeyProps } from '../../../components/forms/getNextKeyProps';
 import { KEYBOARDS } from '../../../components/forms/keyboards';
 import type { ItemDraft } from '../../../utils/vendor-mode/itemDraft';
 import { PRICE_OR_FREE } from '../../../utils/vendor-mode/priceInput';
 import AllergenField, { type FoodPath } from './AllergenField';
 
 interface Props {
-  control: Control<ItemDraft>;
   path?: FoodPath;
   autoFocus?: boolean;
 }
@@ -20,7 +20,8 @@ const OPTION_LABELS = {
 };
 
 /** The name, price and allergen fields of the dish or option at `path`. */
-export default function FoodFields({ control, path = '', autoFocus }: Props) {
+export default function FoodFields({ path = '', autoFocus }: Props) {
+  const { control, setFocus } = useFormContext<ItemDraft>();
   const labels = path ? OPTION_LABELS : DISH_LABELS;
   return (
     <>
@@ -31,14 +32,15 @@ export default function FoodFields({ control, path = '', autoFocus }: Props) {
           label={labels.name}
           rule={FIELDS.name}
           autoFocus={autoFocus}
-          className="w-[8rem] max-w-full grow-[6]"
+          {...getNextKeyProps(() => setFocus(`${path}pricePence`))}
+          className="basis-scaled-32 max-w-full grow-[6]"
         />
         <FormField
           control={control}
           name={`${path}pricePence`}
           {...labels.price}
           {...KEYBOARDS.decimal}
-          className="w-[6rem] grow"
+          className="basis-scaled-24 grow"
         />
       </View>
       <AllergenField control={control} path={path} />

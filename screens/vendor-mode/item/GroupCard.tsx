@@ -46,7 +46,7 @@ export default function GroupCard({ control, index, groups }: Props) {
             index={optionIndex}
             rows={options}
           />
-          <FoodFields control={control} path={`${path}.options.${optionIndex}.`} />
+          <FoodFields path={`${path}.options.${optionIndex}.`} />
         </View>
       ))}
       <Button

@@ -1,3 +1,4 @@
+import { FormProvider } from 'react-hook-form';
 import { isDeclared } from '@trundle/shared/allergens';
 import type { Menu } from '@trundle/shared/api/menu';
 import { FIELDS } from '@trundle/shared/fields';
@@ -14,6 +15,7 @@ import { useSaveItem } from '../../../hooks/vendor-mode/useSaveItem';
 import type { StackParams } from '../../../navigation/types';
 import { createEmptyItem, copyItem, toItemDraft } from '../../../utils/vendor-mode/itemDraft';
 import { mergeItemEdits } from '../../../utils/vendor-mode/mergeItemEdits';
+import AfterFirstPaint from '../AfterFirstPaint';
 import SaveButton from '../SaveButton';
 import FoodFields from './FoodFields';
 import GroupsEditor from './GroupsEditor';
@@ -80,16 +82,20 @@ export default function ItemForm({ menu, itemId, sourceItemId, sectionId, onAddA
           detail="Saving puts it back on your menu."
         />
       )}
-      <FoodFields control={form.control} autoFocus={!itemId} />
-      <FormField
-        control={form.control}
-        name="description"
-        label="Description (optional)"
-        rule={FIELDS.description}
-        multiline
-      />
-      <SectionField control={form.control} sections={menu.sections} />
-      <GroupsEditor control={form.control} otherItems={items.filter(each => each !== item)} />
+      <FormProvider {...form}>
+        <FoodFields autoFocus={!itemId} />
+        <FormField
+          control={form.control}
+          name="description"
+          label="Description (optional)"
+          rule={FIELDS.description}
+          multiline
+        />
+        <SectionField control={form.control} sections={menu.sections} />
+        <AfterFirstPaint>
+          <GroupsEditor control={form.control} otherItems={items.filter(each => each !== item)} />
+        </AfterFirstPaint>
+      </FormProvider>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import Pending from '../../../components/Pending';
 import Screen from '../../../components/Screen';
 import type { ScreenProps } from '../../../navigation/types';
 import { useOwnMenuQuery } from '../../../store/vendor-mode/ownMenuApi';
+import AfterFirstPaint from '../AfterFirstPaint';
 import OwnMenuList from './OwnMenuList';
 import SectionSheet from './SectionSheet';
 
@@ -51,7 +52,9 @@ export default function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor
       }
     >
       {menu ? (
-        <OwnMenuList menu={menu} onEditSection={openSectionSheet} />
+        <AfterFirstPaint>
+          <OwnMenuList menu={menu} onEditSection={openSectionSheet} />
+        </AfterFirstPaint>
       ) : (
         <Pending what="your menu" query={query} />
       )}

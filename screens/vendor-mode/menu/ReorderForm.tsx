@@ -9,6 +9,7 @@ import {
   useArrangeItemsMutation,
   useArrangeSectionsMutation,
 } from '../../../store/vendor-mode/ownMenuApi';
+import AfterFirstPaint from '../AfterFirstPaint';
 import SaveButton from '../SaveButton';
 import ReorderRow, { type Move } from './ReorderRow';
 
@@ -59,19 +60,21 @@ export default function ReorderForm({ menu, sectionId }: { menu: Menu; sectionId
       scroll={false}
       footer={<SaveButton {...submission} />}
     >
-      <List
-        data={rows}
-        keyExtractor={row => row.id}
-        renderItem={({ item, index }) => (
-          <ReorderRow
-            id={item.id}
-            name={item.name}
-            isFirst={index === 0}
-            isLast={index === rows.length - 1}
-            onMove={addMove}
-          />
-        )}
-      />
+      <AfterFirstPaint>
+        <List
+          data={rows}
+          keyExtractor={row => row.id}
+          renderItem={({ item, index }) => (
+            <ReorderRow
+              id={item.id}
+              name={item.name}
+              isFirst={index === 0}
+              isLast={index === rows.length - 1}
+              onMove={addMove}
+            />
+          )}
+        />
+      </AfterFirstPaint>
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import Text from '../../../components/Text';
 import { useValueAfterPaint } from '../../../components/useValueAfterPaint';
 import { useToggleSoldOut } from '../../../hooks/vendor-mode/useToggleSoldOut';
 import { useOwnMenuQuery } from '../../../store/vendor-mode/ownMenuApi';
+import AfterFirstPaint from '../AfterFirstPaint';
 import OrderLimitControls from './OrderLimitControls';
 import PortionsSheet from './PortionsSheet';
 import StockCard from './StockCard';
@@ -40,42 +41,44 @@ export default function RushScreen() {
 
   return (
     <Screen title="Rush controls" scroll={false}>
-      <List
-        data={searchTerm ? items.filter(item => matchesSearch(item, searchTerm)) : items}
-        keyExtractor={item => item.id}
-        renderItem={({ item }) => (
-          <StockCard item={item} onToggle={toggleSoldOut} onCount={setPortionsItem} />
-        )}
-        ListHeaderComponent={
-          <View className="gap-3 pb-3">
-            {!search && <OrderLimitControls />}
-            <Section
-              title="Sold out"
-              hint="One tap takes a dish or an option off sale, and another puts it back."
-            >
-              {items.length > SEARCH_THRESHOLD && (
-                <Field
-                  label="Find a dish or option"
-                  inputMode="search"
-                  autoCorrect={false}
-                  maxLength={LIMITS.query}
-                  value={search}
-                  onChangeText={setSearch}
-                />
-              )}
-            </Section>
-          </View>
-        }
-        ListEmptyComponent={
-          query.data ? (
-            <Text tone="muted">
-              {searchTerm ? 'Nothing has that name.' : 'Your menu has no dishes yet.'}
-            </Text>
-          ) : (
-            <Pending what="your menu" query={query} />
-          )
-        }
-      />
+      <AfterFirstPaint>
+        <List
+          data={searchTerm ? items.filter(item => matchesSearch(item, searchTerm)) : items}
+          keyExtractor={item => item.id}
+          renderItem={({ item }) => (
+            <StockCard item={item} onToggle={toggleSoldOut} onCount={setPortionsItem} />
+          )}
+          ListHeaderComponent={
+            <View className="gap-3 pb-3">
+              {!search && <OrderLimitControls />}
+              <Section
+                title="Sold out"
+                hint="One tap takes a dish or an option off sale, and another puts it back."
+              >
+                {items.length > SEARCH_THRESHOLD && (
+                  <Field
+                    label="Find a dish or option"
+                    inputMode="search"
+                    autoCorrect={false}
+                    maxLength={LIMITS.query}
+                    value={search}
+                    onChangeText={setSearch}
+                  />
+                )}
+              </Section>
+            </View>
+          }
+          ListEmptyComponent={
+            query.data ? (
+              <Text tone="muted">
+                {searchTerm ? 'Nothing has that name.' : 'Your menu has no dishes yet.'}
+              </Text>
+            ) : (
+              <Pending what="your menu" query={query} />
+            )
+          }
+        />
+      </AfterFirstPaint>
       {portionsItem && (
         <PortionsSheet item={portionsItem} onClose={() => setPortionsItem(undefined)} />
       )}

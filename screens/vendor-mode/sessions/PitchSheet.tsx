@@ -7,6 +7,7 @@ import { FIELDS } from '@trundle/shared/fields';
 import { optional } from '@trundle/shared/fields/rule';
 import FieldError from '../../../components/forms/FieldError';
 import FormField from '../../../components/forms/FormField';
+import { getNextKeyProps } from '../../../components/forms/getNextKeyProps';
 import { KEYBOARDS } from '../../../components/forms/keyboards';
 import RowGroup from '../../../components/RowGroup';
 import Sheet from '../../../components/Sheet';
@@ -56,6 +57,7 @@ export default function PitchSheet({
         label="Pitch name"
         placeholder="Market Square, by the clock"
         rule={FIELDS.name}
+        {...getNextKeyProps(() => form.setFocus('postcode'))}
       />
       <FormField
         control={form.control}
