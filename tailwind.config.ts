@@ -1,4 +1,5 @@
 import nativewind from 'nativewind/preset';
+import { fontScale } from 'nativewind/theme';
 import type { Config } from 'tailwindcss';
 import { colours } from './theme/colours';
 
@@ -7,6 +8,11 @@ const type = (size: number, line: number): [string, string] => [
   `${size / 16}rem`,
   `${line / 16}rem`,
 ];
+
+/** A length that grows with the user's text size. On phones a rem is a constant, so it would not. */
+function scaleWithText(points: number) {
+  return process.env.NATIVEWIND_OS ? fontScale(points) : `${points / 16}rem`;
+}
 
 const STEPS = [
   0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24, 28, 32, 36, 40, 48,
@@ -19,6 +25,15 @@ export default {
   theme: {
     colors: { ...colours, transparent: 'transparent' },
     spacing: { px: '1px', ...Object.fromEntries(STEPS.map(step => [step, `${step * 4}px`])) },
+    extend: {
+      // For a text column in a wrapping row, so that the row wraps sooner at large text sizes.
+      flexBasis: {
+        'scaled-16': scaleWithText(64),
+        'scaled-24': scaleWithText(96),
+        'scaled-28': scaleWithText(112),
+        'scaled-32': scaleWithText(128),
+      },
+    },
     borderRadius: { badge: '8px', field: '14px', card: '20px', full: '9999px' },
     fontFamily: {
       display: ['Fraunces-ExtraBold'],

@@ -33,12 +33,16 @@ export default function ChoiceRow({ role, checked, onPress, disabled, aside, ...
       >
         {checked && <Icon as={Check} size={16} tone="white" />}
       </View>
-      <RowContent {...content} />
-      {!!aside && (
-        <Text variant="label" tone="body">
-          {aside}
-        </Text>
-      )}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className="max-w-full grow basis-scaled-28 flex-row items-center gap-3">
+          <RowContent {...content} />
+        </View>
+        {!!aside && (
+          <Text variant="label" tone="body">
+            {aside}
+          </Text>
+        )}
+      </View>
     </Tap>
   );
 }

@@ -16,12 +16,7 @@ interface Props {
 export default function TitleBar({ title, large, actions }: Props) {
   const navigation = useNavigation();
   return (
-    <View
-      className={clsx(
-        'min-h-16 flex-row content-center items-center gap-x-3 px-4 py-2',
-        large && 'flex-wrap',
-      )}
-    >
+    <View className="min-h-16 flex-row flex-wrap content-center items-center gap-x-3 px-4 py-2">
       {!large && <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />}
       <Text
         role="heading"
@@ -29,12 +24,17 @@ export default function TitleBar({ title, large, actions }: Props) {
         variant={large ? 'title' : 'heading'}
         numberOfLines={2}
         maxFontSizeMultiplier={1.5}
-        className={large ? undefined : 'flex-1'}
+        className={large ? undefined : 'grow basis-scaled-16'}
       >
         {title}
       </Text>
       {actions && (
-        <View className={clsx('flex-row items-center justify-end gap-2', large && 'grow basis-32')}>
+        <View
+          className={clsx(
+            'ml-auto flex-row items-center justify-end gap-2',
+            large && 'grow basis-32',
+          )}
+        >
           {actions}
         </View>
       )}

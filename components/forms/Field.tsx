@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import clsx from 'clsx';
 import { cssInterop } from 'nativewind';
 import { useContext, useEffect, useRef, useState, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 import { tones } from '../../theme/colours';
 import { InSheet } from '../InSheet';
 import Text from '../Text';
@@ -10,6 +10,9 @@ import FieldError from './FieldError';
 import { TrackFieldContext } from './useScrollToFocusedField';
 
 cssInterop(BottomSheetTextInput, { className: 'style' });
+
+// With the font's narrow proportional 1 and space, "M1 1AE" reads as "M11AE".
+const INPUT_TEXT: TextStyle = { fontVariant: ['tabular-nums'], letterSpacing: 0.3 };
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -42,6 +45,7 @@ export default function Field({ label, hint, error, className, ...input }: Field
         textAlignVertical={input.multiline ? 'top' : 'center'}
         // On iOS the enclosing scroll view follows the caret only if the input does not scroll.
         scrollEnabled={false}
+        style={INPUT_TEXT}
         className={clsx(
           'rounded-field border bg-card px-4 py-3 font-text text-input text-ink',
           input.multiline ? 'min-h-24' : 'min-h-12',

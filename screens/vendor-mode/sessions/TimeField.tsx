@@ -32,7 +32,7 @@ export default function TimeField({ control, name, label }: Props) {
         value={field.value}
         error={fieldState.error?.message}
         onPress={() => setPickerOpen(true)}
-        className="basis-scaled-28 grow"
+        className="grow basis-scaled-28"
       />
       {isPickerOpen && (
         <DateTimePicker
