@@ -1,6 +1,6 @@
 import type { StatusMove } from '@trundle/shared/api/board';
 import type { ItemInput } from '@trundle/shared/api/menu';
-import type { VendorInput } from '@trundle/shared/api/trader';
+import type { RushEdit, SessionInput, VendorInput } from '@trundle/shared/api/trader';
 import { formatTime, londonDay } from '@trundle/shared/londonTime';
 import { vendorInput, type setUpTrader } from '../../support/trader';
 import { expect } from '../support/journey';
@@ -44,6 +44,17 @@ export function updateMenuItem(trader: Trader, name: string, changes: Partial<It
 
 export const updateVendor = ({ client }: Trader, changes: Partial<VendorInput>) =>
   client.call('PUT /v1/trader/vendor', { body: vendorInput(changes) });
+
+export const updateRushControls = ({ client }: Trader, body: RushEdit) =>
+  client.call('PATCH /v1/trader/rush', { body });
+
+export function rescheduleSession(
+  { client, session, pitch }: Trader,
+  hours: Pick<SessionInput, 'day' | 'startTime' | 'endTime'>,
+) {
+  const body = { ...hours, acceptingOrders: true, pitchId: pitch.id, confirmed: true };
+  return client.call('PUT /v1/trader/sessions/:id', { id: session.id, body });
+}
 
 /** Moves the trader's session to a new pitch named `placeLabel`, keeping its hours. */
 export async function moveSession({ client, session }: Trader, placeLabel: string) {
