@@ -28,10 +28,14 @@ export function useVendorSearch() {
     return { ...area, ...filters, q: debouncedName || undefined };
   }, [location, filters, debouncedName]);
 
+  const updateFilters = useCallback((changes: Filters) => {
+    setFilters(current => ({ ...current, ...changes }));
+  }, []);
+
   const clearFilters = useCallback(() => {
     setFilters({});
     setNameInput('');
   }, []);
 
-  return { search, nameInput, setNameInput, filters, setFilters, clearFilters };
+  return { search, nameInput, setNameInput, filters, updateFilters, clearFilters };
 }

@@ -5,7 +5,7 @@ import { formatDay, toMs } from '@trundle/shared/londonTime';
 import { isListed, isOpen } from '@trundle/shared/trading';
 
 export type RankedFavourite = ReturnType<typeof rankFavourites>[number];
-export type TimetableEntry = ReturnType<typeof timetableOf>[number];
+export type TimetableEntry = ReturnType<typeof buildTimetable>[number];
 
 /** The open ones, nearest first; then by who trades soonest; then those with no dates; then the closed down. */
 export function rankFavourites(favourites: readonly Favourite[], from: Point, now: number) {
@@ -27,8 +27,8 @@ export function rankFavourites(favourites: readonly Favourite[], from: Point, no
   );
 }
 
-/** Every favourite's sessions in order. The first of each day carries that day's name. */
-export function timetableOf(favourites: readonly Favourite[], from: Point, now: number) {
+/** All listed sessions of `favourites`, sorted by start time and then by distance. */
+export function buildTimetable(favourites: readonly Favourite[], from: Point, now: number) {
   return favourites
     .flatMap(({ vendor, sessions }) =>
       sessions
@@ -37,12 +37,12 @@ export function timetableOf(favourites: readonly Favourite[], from: Point, now: 
           vendor,
           session,
           distanceKm: distanceKm(from, session),
-          // One that has run on past midnight belongs to today.
+          // A session that started before midnight and is still running is listed under today.
           day: formatDay(Math.max(toMs(session.startsAt), now), now),
         })),
     )
     .sort(
       (a, b) => toMs(a.session.startsAt) - toMs(b.session.startsAt) || a.distanceKm - b.distanceKm,
     )
-    .map((entry, index, all) => ({ ...entry, opensDay: entry.day !== all[index - 1]?.day }));
+    .map((entry, index, all) => ({ ...entry, isFirstOfDay: entry.day !== all[index - 1]?.day }));
 }

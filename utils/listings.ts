@@ -12,14 +12,14 @@ export type Search = SearchArea & Filters;
 export const isFiltered = ({ q, cuisine, delivers, favourites }: Filters) =>
   !!(q || cuisine || delivers || favourites);
 
-/** Answers a search from the results of an earlier one, which may have been made elsewhere. */
-export function searchKept(
-  kept: readonly VendorListing[],
+/** Applies `search` to `listings`, which may come from a search at another location. */
+export function searchCachedListings(
+  listings: readonly VendorListing[],
   search: Search,
   isFavourite: (vendorId: string) => boolean,
 ): VendorListing[] {
   const { q, cuisine, delivers, favourites, radiusKm } = search;
-  return kept
+  return listings
     .map(vendor => ({ ...vendor, distanceKm: distanceKm(search, vendor.session) }))
     .filter(
       vendor =>

@@ -7,20 +7,21 @@ import OfflineBanner from './OfflineBanner';
 
 interface Props {
   error: { message?: string } | undefined;
-  /** Whether the screen has an earlier copy to show. Without one, it explains a failure itself. */
-  hasCopy: boolean;
+  /** When false, `error` is not shown, because the screen renders its own error state. */
+  hasCachedData: boolean;
+  className?: string;
 }
 
-/** Sits above a list that is kept on the device, while that cannot be brought up to date. */
-export default function StaleBanner({ error, hasCopy }: Props) {
+/** Shown above a cached list while the device is offline or the last refresh has failed. */
+export default function StaleBanner({ error, hasCachedData, className }: Props) {
   const online = useAppSelector(selectOnline);
-  const failure = online && hasCopy ? error?.message : undefined;
-  if (online && !failure) return null;
-  const detail = hasCopy ? 'Showing what we last saw.' : "We'll carry on when you're back.";
+  const errorMessage = online && hasCachedData ? error?.message : undefined;
+  if (online && !errorMessage) return null;
+  const detail = hasCachedData ? 'Showing what we last saw.' : "We'll carry on when you're back.";
   return (
-    <View className="px-4 pb-2">
-      {failure ? (
-        <Banner tone="amber" icon={CloudAlert} title={failure} detail={detail} />
+    <View className={className}>
+      {errorMessage ? (
+        <Banner tone="amber" icon={CloudAlert} title={errorMessage} detail={detail} />
       ) : (
         <OfflineBanner detail={detail} />
       )}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { CUISINE_LABELS } from '@trundle/shared/cuisines';
 import Awning from '../../components/Awning';
@@ -11,15 +11,10 @@ import { cuisineArt } from '../../theme/cuisineArt';
 import Heart from './Heart';
 import VendorGlance, { type VendorGlanceProps } from './VendorGlance';
 
-interface Props extends VendorGlanceProps {
-  /** Buttons along the foot. */
-  children?: ReactNode;
-}
-
-/** A vendor as a stall in its cuisine's colours. It opens the menu for the session that it shows. */
-function VendorCard({ children, ...glance }: Props) {
+/** A search result in its first cuisine's colours. Opens the menu for `session`. */
+function VendorCard(props: VendorGlanceProps) {
   const navigation = useNavigation();
-  const { vendor, session } = glance;
+  const { vendor, session } = props;
   const { Glyph, ground, paint } = cuisineArt(vendor.cuisines);
   return (
     <Card flush>
@@ -36,9 +31,9 @@ function VendorCard({ children, ...glance }: Props) {
               aria-hidden
               className="h-14 w-14 items-center justify-center rounded-full bg-card"
             >
-              <Glyph size={32} color={paint} fill={ground} strokeWidth={1.75} />
+              <Glyph size={32} color={paint} strokeWidth={1.75} />
             </View>
-            <View className="grow basis-[8rem]">
+            <View className="grow basis-scaled-32">
               <Text variant="heading">{vendor.name}</Text>
               <Text variant="small" tone="body">
                 {vendor.cuisines.map(cuisine => CUISINE_LABELS[cuisine]).join(' · ')}
@@ -46,12 +41,11 @@ function VendorCard({ children, ...glance }: Props) {
             </View>
           </View>
         </View>
-        <VendorGlance {...glance} />
+        <VendorGlance {...props} />
       </Tap>
       <View className="absolute right-2 top-10">
         <Heart vendor={vendor} bare />
       </View>
-      {children}
     </Card>
   );
 }

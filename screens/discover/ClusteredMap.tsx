@@ -1,18 +1,18 @@
 import type { VendorPin } from '@trundle/shared/api/vendors';
-import { usePinClusters, type MapSize } from '../../hooks/usePinClusters';
+import type { Point } from '@trundle/shared/distance';
+import type { MapSize } from '../../hooks/useMapRegion';
+import { usePinClusters } from '../../hooks/usePinClusters';
 import { useServices } from '../../hooks/useServices';
-import type { SearchArea } from '../../utils/listings';
 
 interface Props {
   pins: VendorPin[];
-  /** What the map shows at first. */
-  area: SearchArea;
+  centre: Point;
   size: MapSize;
   onPick(pins: VendorPin[]): void;
 }
 
-export default function ClusteredMap({ pins, area, size, onPick }: Props) {
+export default function ClusteredMap({ pins, centre, size, onPick }: Props) {
   const { MapView } = useServices();
-  const map = usePinClusters(pins, area, size, onPick);
-  return MapView && <MapView {...map} />;
+  const mapProps = usePinClusters(pins, centre, size, onPick);
+  return MapView && <MapView {...mapProps} />;
 }

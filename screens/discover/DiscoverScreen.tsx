@@ -22,7 +22,8 @@ export default function DiscoverScreen() {
   const navigation = useNavigation();
   const { MapView } = useServices();
   const signedIn = useAppSelector(selectSignedIn);
-  const { search, nameInput, setNameInput, filters, setFilters, clearFilters } = useVendorSearch();
+  const { search, nameInput, setNameInput, filters, updateFilters, clearFilters } =
+    useVendorSearch();
   const [showMap, setShowMap] = useState(false);
   // The tapped control paints first, and the results render one frame later.
   const deferredSearch = useValueAfterPaint(search);
@@ -47,7 +48,7 @@ export default function DiscoverScreen() {
         )}
         <IconButton icon={HeartIcon} label="Your favourites" onPress={openFavourites} />
       </View>
-      <FilterChips filters={filters} onChange={setFilters} withFavourites={signedIn} />
+      <FilterChips filters={filters} onChange={updateFilters} withFavourites={signedIn} />
       <Namesakes />
       {deferredSearch && (
         <Results search={deferredSearch} showMap={deferredShowMap} onClear={clearFilters} />

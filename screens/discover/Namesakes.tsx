@@ -5,7 +5,7 @@ import Text from '../../components/Text';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { namesakesOffered } from '../../store/namesakes';
 import { placeChosen } from '../../store/searchLocation';
-import ChipRail from './ChipRail';
+import ChipRail from '../common/ChipRail';
 
 /** A shared name gives the largest town. This offers the others, by county. */
 export default function Namesakes() {

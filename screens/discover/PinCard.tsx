@@ -26,30 +26,29 @@ export default function PinCard({ pin, listing, origin, now, onClose }: Props) {
   const vendor = listing ?? query.currentData?.vendor;
   const session =
     listing?.session ?? query.currentData?.sessions.find(({ id }) => id === pin.sessionId);
+  const closeButton = <IconButton bare icon={X} tone="muted" label="Close" onPress={onClose} />;
 
   return (
     <View className="absolute inset-x-0 bottom-0 max-h-full p-2">
       <View className="shrink rounded-card bg-card" style={shadows.floating}>
         <ScrollView>
-          <View className="flex-row">
-            <View className="flex-1 justify-center">
-              {vendor ? (
-                <VendorRow
-                  vendor={vendor}
-                  session={session}
-                  distanceKm={distanceKm(origin, pin)}
-                  time={session && formatSessionTime(session, now)}
-                  badge={<OpenBadge vendor={vendor} session={session} now={now} />}
-                />
-              ) : (
-                <Pending what={pin.name} query={query} />
-              )}
-            </View>
-            <View className="justify-between p-0.5">
-              <IconButton bare icon={X} tone="muted" label="Close" onPress={onClose} />
-              {vendor && <Heart vendor={vendor} bare />}
-            </View>
-          </View>
+          {vendor ? (
+            <VendorRow
+              vendor={vendor}
+              session={session}
+              distanceKm={distanceKm(origin, pin)}
+              time={session && formatSessionTime(session, now)}
+              badge={<OpenBadge vendor={vendor} session={session} now={now} />}
+            >
+              {closeButton}
+              <Heart vendor={vendor} bare />
+            </VendorRow>
+          ) : (
+            <>
+              <Pending what={pin.name} query={query} />
+              <View className="absolute right-0.5 top-0.5">{closeButton}</View>
+            </>
+          )}
         </ScrollView>
       </View>
     </View>

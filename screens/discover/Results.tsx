@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useNearbyVendors } from '../../hooks/useNearbyVendors';
 import type { Search } from '../../utils/listings';
-import StaleBanner from '../common/StaleBanner';
 import VendorList from './VendorList';
 import VendorMap from './VendorMap';
 
@@ -13,20 +12,11 @@ interface Props {
 
 function Results({ search, showMap, onClear }: Props) {
   const nearby = useNearbyVendors(search);
-  const { vendors, answered, query } = nearby;
-  const nothingToShow = vendors.length === 0 && (answered || !!query.error);
-  const neverLoaded = nothingToShow && !answered;
-  return (
-    <>
-      <StaleBanner error={query.error} hasCopy={!neverLoaded} />
-      {/* An empty map would say nothing. The list says why, and what to do. */}
-      {showMap && !nothingToShow ? (
-        <VendorMap search={search} nearby={nearby} />
-      ) : (
-        <VendorList search={search} nearby={nearby} onClear={onClear} />
-      )}
-    </>
-  );
+  const { vendors, hasResponse, query } = nearby;
+  const isEmpty = vendors.length === 0 && (hasResponse || !!query.error);
+  // Only the list has empty and error states.
+  if (showMap && !isEmpty) return <VendorMap search={search} nearby={nearby} />;
+  return <VendorList search={search} nearby={nearby} onClear={onClear} />;
 }
 
 export default memo(Results);

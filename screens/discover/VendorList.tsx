@@ -8,6 +8,7 @@ import Pending from '../../components/Pending';
 import Spinner from '../../components/Spinner';
 import type { Nearby } from '../../hooks/useNearbyVendors';
 import { isFiltered, type Search } from '../../utils/listings';
+import StaleBanner from '../common/StaleBanner';
 import UsualStrip from '../common/UsualStrip';
 import VendorCard from '../common/VendorCard';
 import NoVendors from './NoVendors';
@@ -19,15 +20,15 @@ interface Props {
   onClear(): void;
 }
 
-const idOf = (vendor: VendorListing) => vendor.id;
+const getVendorId = (vendor: VendorListing) => vendor.id;
 
 export default function VendorList({ search, nearby, onClear }: Props) {
-  const { vendors, now, answered, query, pull, loadMore } = nearby;
+  const { vendors, now, hasResponse, query, refreshProps, loadNextPage } = nearby;
   const list = useRef<FlashListRef<VendorListing>>(null);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [search]);
 
-  const card = useCallback(
+  const renderCard = useCallback(
     ({ item }: { item: VendorListing }) => (
       <VendorCard vendor={item} session={item.session} distanceKm={item.distanceKm} now={now} />
     ),
@@ -38,22 +39,26 @@ export default function VendorList({ search, nearby, onClear }: Props) {
     <List
       ref={list}
       data={vendors}
-      keyExtractor={idOf}
-      renderItem={card}
+      keyExtractor={getVendorId}
+      renderItem={renderCard}
       keyboardDismissMode="on-drag"
-      onEndReached={loadMore}
+      onEndReached={loadNextPage}
       onEndReachedThreshold={2}
-      {...pull}
+      {...refreshProps}
       ListHeaderComponent={
         <View className="gap-2">
+          <StaleBanner error={query.error} hasCachedData={hasResponse || vendors.length > 0} />
           {!isFiltered(search) && <UsualStrip />}
           {vendors.length > 0 && (
-            <RadiusLine radiusKm={search.radiusKm} busy={query.isFetching && !pull.refreshing} />
+            <RadiusLine
+              radiusKm={search.radiusKm}
+              busy={query.isFetching && !refreshProps.refreshing}
+            />
           )}
         </View>
       }
       ListEmptyComponent={
-        answered ? (
+        hasResponse ? (
           <NoVendors search={search} onClear={onClear} />
         ) : (
           <Pending what="the vendors near here" query={query} />

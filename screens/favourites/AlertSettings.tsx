@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import type { Profile } from '@trundle/shared/api/account';
 import { LIMITS } from '@trundle/shared/limits';
+import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import Stepper from '../../components/Stepper';
@@ -20,28 +21,34 @@ export default function AlertSettings({ profile }: { profile: Profile }) {
   const navigation = useNavigation();
   const { nearbyAlerts, alertRadiusKm, change } = useAlertSettings(profile);
   const { permission, allow } = usePushPermission();
-  const [askingAddress, setAskingAddress] = useState(false);
+  const [showAddressForm, setShowAddressForm] = useState(false);
   const address = profile.defaultAddress;
-  if (askingAddress && address) setAskingAddress(false);
+  if (showAddressForm && address) setShowAddressForm(false);
 
-  async function turn(on: boolean) {
-    if (on && permission === 'undetermined') await allow();
-    if (address) change({ nearbyAlerts: on });
-    else setAskingAddress(on);
+  async function toggleAlerts(enabled: boolean) {
+    if (enabled && permission === 'undetermined') await allow();
+    if (address) change({ nearbyAlerts: enabled });
+    else setShowAddressForm(enabled);
   }
 
   return (
     <>
       <RowGroup>
         <SwitchRow
-          icon={BellRing}
           title="Tell me when a favourite is near"
           detail="One notification as they start trading"
           value={nearbyAlerts}
-          onChange={turn}
+          onChange={toggleAlerts}
         />
       </RowGroup>
-      {askingAddress && <AlertAddressForm />}
+      {showAddressForm && <AlertAddressForm />}
+      {!nearbyAlerts && !showAddressForm && (
+        <Notice
+          icon={BellRing}
+          title="Never miss your favourite van"
+          hint="We'll say where they've parked, how far it is and when they close. You choose how near counts."
+        />
+      )}
       {nearbyAlerts && address && (
         <>
           <AlertsBlockedBanner />

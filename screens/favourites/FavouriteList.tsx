@@ -4,35 +4,32 @@ import Text from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { useOrderAgain } from '../../hooks/useOrderAgain';
 import { rankFavourites } from '../../utils/favouriteViews';
-import VendorCard from '../common/VendorCard';
 import AlertsSummary from './AlertsSummary';
-import FavouriteActions from './FavouriteActions';
+import FavouriteCard from './FavouriteCard';
 import type { FavouritesViewProps } from './viewProps';
 
-export default function FavouriteList({ favourites, from, pull }: FavouritesViewProps) {
+export default function FavouriteList({ favourites, origin, refreshProps }: FavouritesViewProps) {
   const now = useNow();
-  const repeat = useOrderAgain();
-  const ranked = useMemo(() => rankFavourites(favourites, from, now), [favourites, from, now]);
+  const { orderAgain, busyOrderId } = useOrderAgain();
+  const ranked = useMemo(() => rankFavourites(favourites, origin, now), [favourites, origin, now]);
   return (
     <List
       data={ranked}
       keyExtractor={({ vendor }) => vendor.id}
-      {...pull}
+      {...refreshProps}
       ListHeaderComponent={AlertsSummary}
       ListFooterComponent={
         <Text variant="small" className="pt-4 text-center">
-          {`Distances are from: ${from.label}`}
+          {`Distances are from: ${origin.label}`}
         </Text>
       }
       renderItem={({ item }) => (
-        <VendorCard
-          vendor={item.vendor}
-          session={item.session}
-          distanceKm={item.distanceKm}
+        <FavouriteCard
+          favourite={item}
           now={now}
-        >
-          {item.vendor.active && <FavouriteActions favourite={item} {...repeat} />}
-        </VendorCard>
+          busyOrderId={busyOrderId}
+          onOrderAgain={orderAgain}
+        />
       )}
     />
   );

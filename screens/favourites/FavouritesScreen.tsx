@@ -23,12 +23,12 @@ const VIEWS = [
 
 export default function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>) {
   const query = favouritesQuery.useQuery();
-  const pull = useKeepFresh(query);
+  const refreshProps = useKeepFresh(query);
   const favourites = useAppSelector(selectFavourites);
-  const from = useAppSelector(selectSearchLocation);
+  const origin = useAppSelector(selectSearchLocation);
   const [view, setView] = useState('vendors');
 
-  if (!favourites?.length || !from)
+  if (!favourites?.length || !origin)
     return (
       <Screen title="Favourites">
         {favourites ? (
@@ -47,14 +47,14 @@ export default function FavouritesScreen({ navigation }: ScreenProps<'Favourites
       </Screen>
     );
 
-  const Shown = view === 'week' ? ThisWeek : FavouriteList;
+  const SelectedView = view === 'week' ? ThisWeek : FavouriteList;
   return (
     <Screen title="Favourites" scroll={false}>
       <View className="px-4 pb-2">
         <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
       </View>
-      <StaleBanner error={query.error} hasCopy />
-      <Shown favourites={favourites} from={from} pull={pull} />
+      <StaleBanner error={query.error} hasCachedData className="px-4 pb-2" />
+      <SelectedView favourites={favourites} origin={origin} refreshProps={refreshProps} />
     </Screen>
   );
 }

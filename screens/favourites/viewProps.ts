@@ -4,7 +4,7 @@ import type { useKeepFresh } from '../../hooks/useKeepFresh';
 
 export interface FavouritesViewProps {
   favourites: Favourite[];
-  /** Where distances are measured from. */
-  from: Place;
-  pull: ReturnType<typeof useKeepFresh>;
+  /** The point that distances are measured from. */
+  origin: Place;
+  refreshProps: ReturnType<typeof useKeepFresh>;
 }

@@ -20,8 +20,8 @@ export default function LocationScreen({ navigation }: ScreenProps<'Location'>) 
           />
         </RowGroup>
       )}
-      {/* A position can arrive long after the person has gone back by themselves. */}
-      <PlaceSearch onChosen={() => navigation.isFocused() && navigation.goBack()} />
+      {/* The position request can resolve after the user has navigated back. */}
+      <PlaceSearch autoFocus onChosen={() => navigation.isFocused() && navigation.goBack()} />
     </Screen>
   );
 }

@@ -19,8 +19,13 @@ function getNotFoundAdvice(query: string | undefined, canLocate: boolean) {
   return `That postcode may be new, or in Northern Ireland. ${alternative}`;
 }
 
+interface Props {
+  autoFocus?: boolean;
+  onChosen?(): void;
+}
+
 /** Saves the search location, from a postcode, a town or the device's position. */
-export default function PlaceSearch({ onChosen }: { onChosen?(): void }) {
+export default function PlaceSearch({ autoFocus, onChosen }: Props) {
   const dispatch = useAppDispatch();
   const form = useForm({ defaultValues: { q: '' } });
   const [geocode, { originalArgs }] = useLazyGeocodeQuery();
@@ -49,6 +54,7 @@ export default function PlaceSearch({ onChosen }: { onChosen?(): void }) {
         autoComplete="postal-code"
         autoCapitalize="words"
         autoCorrect={false}
+        autoFocus={autoFocus}
         enterKeyHint="search"
         onSubmitEditing={submit}
       />

@@ -119,7 +119,7 @@ test('a muted vendor sends no alert', async ({ backend, openPhone }) => {
   const phone = await openPhone({ near: POSTCODE, as: customer });
   await openFavourites(phone);
   const mute = phone.page.waitForResponse(response => response.request().method() === 'PUT');
-  await phone.role('checkbox', 'Mute alerts for Taco Trike').click();
+  await phone.tap('Mute alerts for Taco Trike');
   await mute;
 
   // The muted session starts first, so the server has checked it when the other alert arrives.
