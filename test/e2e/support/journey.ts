@@ -6,6 +6,11 @@ import { startSite, type Site } from './site';
 
 export { expect };
 
+// TRUNCATE fires no row triggers, so the UPDATE is what removes vendors from the search index.
+const RESET_DATABASE = `
+  UPDATE vendors SET active = false;
+  TRUNCATE users, vendors, rate_limits, push_messages CASCADE`;
+
 interface Journey {
   /** The real server, with no people, vendors or orders. */
   backend: Backend;
@@ -24,10 +29,8 @@ export const test = base.extend<Journey, { site: Site }>({
   ],
 
   backend: async ({ site: { backend } }, provide) => {
-    // Tried again if it deadlocks with a job left from the last journey.
-    await expect(() =>
-      query(backend.databaseUrl, 'TRUNCATE users, vendors, rate_limits, push_messages CASCADE'),
-    ).toPass();
+    // Retried if it deadlocks with a job from the previous journey.
+    await expect(() => query(backend.databaseUrl, RESET_DATABASE)).toPass();
     backend.switch.setFaults({});
     backend.switch.ledger.clear();
     backend.inbox.mails.length = 0;
