@@ -11,6 +11,7 @@ import { isFiltered, type Search } from '../../utils/listings';
 import StaleBanner from '../common/StaleBanner';
 import UsualStrip from '../common/UsualStrip';
 import VendorCard from '../common/VendorCard';
+import ListEnd from './ListEnd';
 import NoVendors from './NoVendors';
 import RadiusLine from './RadiusLine';
 
@@ -26,7 +27,18 @@ export default function VendorList({ search, nearby, onClear }: Props) {
   const { vendors, now, hasResponse, query, refreshProps, loadNextPage } = nearby;
   const list = useRef<FlashListRef<VendorListing>>(null);
   useScrollToTop(list);
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [search]);
+
+  // A change of `radiusKm` alone keeps the scroll offset, since it extends the same results.
+  const { lat, lng, q, cuisine, delivers, favourites } = search;
+  useEffect(() => {
+    list.current?.scrollToTop({ animated: false });
+  }, [lat, lng, q, cuisine, delivers, favourites]);
+
+  function renderFooter() {
+    if (query.isFetchingNextPage) return <Spinner />;
+    const isComplete = hasResponse && !query.hasNextPage && vendors.length > 0;
+    return isComplete ? <ListEnd radiusKm={search.radiusKm} /> : null;
+  }
 
   const renderCard = useCallback(
     ({ item }: { item: VendorListing }) => (
@@ -64,7 +76,7 @@ export default function VendorList({ search, nearby, onClear }: Props) {
           <Pending what="the vendors near here" query={query} />
         )
       }
-      ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
+      ListFooterComponent={renderFooter()}
     />
   );
 }

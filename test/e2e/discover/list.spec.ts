@@ -69,6 +69,15 @@ test('widening to 15 km finds a vendor 10 km away', async ({ backend, openPhone 
   await expect(getVendorCard(phone)).toContainText('10.0 km');
 });
 
+test('the end of the list offers the wider radius', async ({ backend, openPhone }) => {
+  await addTrader(backend, { name: 'Near Van' });
+  await addTrader(backend, { name: 'Far Van', northKm: 10 });
+  const phone = await openPhone({ near: POSTCODE });
+
+  await phone.tap('Look further away');
+  await expect(getVendorCard(phone, 'Far Van')).toBeVisible();
+});
+
 test('name search ignores case, accents and apostrophes', async ({ backend, openPhone }) => {
   await addTrader(backend, { name: 'José’s Crêpes' });
   await addTrader(backend, { name: 'Taco Trike' });

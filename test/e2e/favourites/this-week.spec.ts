@@ -45,6 +45,16 @@ test("groups every favourite's sessions by day", async ({ backend, openPhone }) 
   ]);
 });
 
+test('a day chip lists only that day', async ({ backend, openPhone }) => {
+  const trader = await addTrader(backend);
+  const lunchSession = await addLunchSession(trader, 4);
+  const phone = await openPhone({ near: POSTCODE, as: await addFollower(backend, trader) });
+  await openThisWeek(phone);
+
+  await phone.role('radio', formatDate(lunchSession.startsAt)).click();
+  await expect(phone.button(/Market Square/)).toHaveText([/Order ahead/]);
+});
+
 test('a row orders ahead for its own session', async ({ backend, openPhone }) => {
   const trader = await addTrader(backend);
   const lunchSession = await addLunchSession(trader, 4);
