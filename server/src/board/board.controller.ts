@@ -1,6 +1,5 @@
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import type { Order } from '@trundle/shared/api/orders';
-import type { Reply } from '@trundle/shared/api/routes';
 import { Access } from '../access/access.decorator';
 import { PageQueryDto } from '../common/common.dto';
 import { IdParam } from '../common/id-param.decorator';
@@ -25,12 +24,13 @@ export class BoardController {
   }
 
   @Get('sessions/:id/orders')
-  sessionOrders(
+  @SerialisedJson()
+  getSessionOrders(
     @OwnVendorId() vendorId: string,
     @IdParam() id: string,
     @Query() { cursor }: PageQueryDto,
-  ): Promise<Reply<'GET /v1/trader/sessions/:id/orders'>> {
-    return this.boards.sessionOrders(vendorId, id, cursor);
+  ): Promise<string> {
+    return this.boards.getSessionOrdersJson(vendorId, id, cursor);
   }
 
   @Post('orders/:id/status')

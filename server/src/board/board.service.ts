@@ -4,9 +4,8 @@ import { notFound } from '../common/api-error';
 import { PAGE_FETCH } from '../common/cursor';
 import { Database } from '../database/database.service';
 import { selectJsonText } from '../database/json.sql';
-import { orderPage, pageStart } from '../orders/order-pages';
-import { readOrders } from '../orders/order-store';
-import { selectOrders, WAS_PLACED } from '../orders/order.sql';
+import { pageStart, serialiseOrderPage } from '../orders/order-pages';
+import { selectOrders, selectPageRows, WAS_PLACED } from '../orders/order.sql';
 import { TradingSessionEntity } from '../sessions/entities/trading-session.entity';
 
 const BOARD_ORDERS = selectOrders(
@@ -20,8 +19,11 @@ const SELECT_BOARD = {
 
 const OF_SESSION = {
   name: 'session-orders',
-  text: selectOrders(`o.session_id = $1 AND ${WAS_PLACED} AND (o.slot_at, o.id) < ($2, $3)
-    ORDER BY o.slot_at DESC, o.id DESC LIMIT ${PAGE_FETCH}`),
+  text: selectPageRows(
+    'o.slot_at',
+    `o.session_id = $1 AND ${WAS_PLACED} AND (o.slot_at, o.id) < ($2, $3)
+    ORDER BY o.slot_at DESC, o.id DESC LIMIT ${PAGE_FETCH}`,
+  ),
 };
 
 @Injectable()
@@ -32,9 +34,9 @@ export class BoardService {
     return this.db.queryJsonText(SELECT_BOARD, [vendorId, new Date().toISOString()]);
   }
 
-  async sessionOrders(vendorId: string, id: string, cursor?: string) {
+  async getSessionOrdersJson(vendorId: string, id: string, cursor?: string): Promise<string> {
     if (!(await this.db.manager.existsBy(TradingSessionEntity, { id, vendorId })))
       throw notFound("We couldn't find that session");
-    return orderPage(await readOrders(this.db, OF_SESSION, [id, ...pageStart(cursor)]), 'slotAt');
+    return serialiseOrderPage(await this.db.rows(OF_SESSION, [id, ...pageStart(cursor)]));
   }
 }

@@ -18,6 +18,8 @@ export async function openDataSource(connection?: DataSourceOptions): Promise<Da
     uuidExtension: 'pgcrypto',
     connectTimeoutMS: 10_000,
     extra: {
+      // A connection's prepared statements close with it, and a new one must plan each of them again.
+      idleTimeoutMillis: 300_000,
       keepAlive: true,
       keepAliveInitialDelayMillis: 10_000,
       // A server that freezes or is cut off must not keep a vendor's orders locked.

@@ -32,7 +32,20 @@ const SELECT_FAVOURITE_IDS = {
   text: 'SELECT vendor_id AS id FROM favourites WHERE user_id = $1',
 };
 
-const getSessionId = ({ vendor, session }: Match) => vendor.sessions.readId(session.byteOffset);
+const getSessionId = ({ vendor, byteOffset }: Match) => vendor.sessions.readId(byteOffset);
+
+function toPin(match: Match): VendorPin {
+  const { vendor, byteOffset, openNow } = match;
+  const { lat, lng } = vendor.sessions.readPoint(byteOffset);
+  return {
+    vendorId: vendor.id,
+    sessionId: getSessionId(match),
+    name: vendor.name,
+    lat,
+    lng,
+    openNow,
+  };
+}
 
 @Injectable()
 export class DiscoveryService {
@@ -61,15 +74,7 @@ export class DiscoveryService {
 
   async listPins(query: NearbyQuery, userId: string | null): Promise<VendorPin[]> {
     const search = { query, now: Date.now(), limit: LIMITS.mapPins };
-    const matches = await this.searchVendors(search, userId);
-    return matches.map(match => ({
-      vendorId: match.vendor.id,
-      sessionId: getSessionId(match),
-      name: match.vendor.name,
-      lat: match.session.lat,
-      lng: match.session.lng,
-      openNow: match.openNow,
-    }));
+    return (await this.searchVendors(search, userId)).map(toPin);
   }
 
   private async searchVendors(search: Search, userId: string | null): Promise<Match[]> {

@@ -1,4 +1,4 @@
-import type { Point } from '@trundle/shared/distance';
+import { distanceKm, type Point } from '@trundle/shared/distance';
 import { isListed, isOpen } from '@trundle/shared/trading';
 
 /** Times are in milliseconds since 1970. */
@@ -9,9 +9,15 @@ export interface SessionRecord extends Point {
   acceptingOrders: boolean;
 }
 
-/** Decoding an id is slow, so a search passes `byteOffset` to `readId` only for its results. */
-export interface UnpackedSession extends Omit<SessionRecord, 'id'> {
+export interface Circle extends Point {
+  radiusKm: number;
+}
+
+export interface FeaturedSession {
+  /** Identifies the session to `readId` and `readPoint`, which only a search's results need. */
   byteOffset: number;
+  openNow: boolean;
+  distanceKm: number;
 }
 
 const OFFSETS = { startsAt: 0, endsAt: 8, lat: 16, lng: 24, acceptingOrders: 32, id: 33 } as const;
@@ -21,26 +27,32 @@ const RECORD_BYTES = OFFSETS.id + ID_BYTES;
 /** One vendor's sessions, stored outside the JavaScript heap because a nation has about 170,000. */
 export class PackedSessions {
   private readonly view: DataView;
+  private readonly sessionCount: number;
 
   /** `sessions` must be sorted by `startsAt`. */
   constructor(sessions: SessionRecord[]) {
+    this.sessionCount = sessions.length;
     this.view = new DataView(new ArrayBuffer(sessions.length * RECORD_BYTES));
     sessions.forEach((session, index) => this.writeSession(index * RECORD_BYTES, session));
   }
 
   /**
-   * The shared `featuredSession` of those sessions that pass `isInRange`, found without unpacking
-   * them all. A property test asserts that the two agree.
+   * The shared `featuredSession` of the sessions inside `area`, found without unpacking them all.
+   * A property test asserts that the two agree.
    */
-  findFeatured(now: number, isInRange: (point: Point) => boolean): UnpackedSession | undefined {
-    const { byteLength } = this.view;
-    let earliest: UnpackedSession | undefined;
-    for (let byteOffset = 0; byteOffset < byteLength; byteOffset += RECORD_BYTES) {
-      const session = this.readSession(byteOffset);
-      if (earliest && session.startsAt > now) break;
-      if (!isListed(session, now) || !isInRange(session)) continue;
-      if (isOpen(session, now)) return session;
-      earliest ??= session;
+  findFeatured(now: number, area: Circle): FeaturedSession | undefined {
+    let earliest: FeaturedSession | undefined;
+    for (let index = 0; index < this.sessionCount; index++) {
+      const byteOffset = index * RECORD_BYTES;
+      const hours = this.readHours(byteOffset);
+      if (earliest && hours.startsAt > now) break;
+      if (!isListed(hours, now)) continue;
+      const km = distanceKm(area, this.readPoint(byteOffset));
+      if (km > area.radiusKm) continue;
+
+      const candidate = { byteOffset, openNow: isOpen(hours, now), distanceKm: km };
+      if (candidate.openNow) return candidate;
+      earliest ??= candidate;
     }
     return earliest;
   }
@@ -49,15 +61,18 @@ export class PackedSessions {
     return this.getIdBytes(byteOffset).toString('latin1');
   }
 
-  private readSession(byteOffset: number): UnpackedSession {
-    const { view } = this;
+  readPoint(byteOffset: number): Point {
     return {
-      byteOffset,
-      startsAt: view.getFloat64(byteOffset + OFFSETS.startsAt),
-      endsAt: view.getFloat64(byteOffset + OFFSETS.endsAt),
-      lat: view.getFloat64(byteOffset + OFFSETS.lat),
-      lng: view.getFloat64(byteOffset + OFFSETS.lng),
-      acceptingOrders: view.getUint8(byteOffset + OFFSETS.acceptingOrders) === 1,
+      lat: this.view.getFloat64(byteOffset + OFFSETS.lat),
+      lng: this.view.getFloat64(byteOffset + OFFSETS.lng),
+    };
+  }
+
+  private readHours(byteOffset: number) {
+    return {
+      startsAt: this.view.getFloat64(byteOffset + OFFSETS.startsAt),
+      endsAt: this.view.getFloat64(byteOffset + OFFSETS.endsAt),
+      acceptingOrders: this.view.getUint8(byteOffset + OFFSETS.acceptingOrders) === 1,
     };
   }
 

@@ -1,18 +1,15 @@
 import type { NearbyQuery } from '@trundle/shared/api/vendors';
 import { compareListings, searchKey } from '@trundle/shared/discovery';
-import { distanceKm, type Point } from '@trundle/shared/distance';
 import { LIMITS } from '@trundle/shared/limits';
-import { isOpen } from '@trundle/shared/trading';
 import quickselect from 'quickselect';
 import { getCircleBounds, hasOverlap } from './bounds';
-import type { UnpackedSession } from './packed-sessions';
+import type { FeaturedSession } from './packed-sessions';
 import type { IndexedVendor } from './vendor-index';
 
 export type SortKey = Parameters<typeof compareListings>[0];
 
-export interface Match extends SortKey {
+export interface Match extends SortKey, FeaturedSession {
   vendor: IndexedVendor;
-  session: UnpackedSession;
 }
 
 export interface Search {
@@ -25,27 +22,26 @@ export interface Search {
 
 function findMatches(vendors: Iterable<IndexedVendor>, { query, now, after }: Search): Match[] {
   const { lat, lng, q = '', cuisine, delivers, radiusKm = LIMITS.searchRadiusKm } = query;
-  const centre = { lat, lng };
+  const area = { lat, lng, radiusKm };
   const nameKey = searchKey(q);
-  const searchBounds = getCircleBounds(centre, radiusKm);
-  const isInRange = (point: Point) => distanceKm(centre, point) <= radiusKm;
+  const searchBounds = getCircleBounds(area, radiusKm);
 
   const matches: Match[] = [];
   for (const vendor of vendors) {
-    if (!hasOverlap(vendor.bounds, searchBounds)) continue;
+    if (!hasOverlap(vendor, searchBounds)) continue;
     if (delivers && !vendor.deliveryEnabled) continue;
     if (cuisine && !vendor.cuisines.includes(cuisine)) continue;
     if (nameKey && !vendor.searchKey.includes(nameKey)) continue;
-    const session = vendor.sessions.findFeatured(now, isInRange);
+    const session = vendor.sessions.findFeatured(now, area);
     if (!session) continue;
 
     const match = {
       id: vendor.id,
-      openNow: isOpen(session, now),
-      distanceKm: distanceKm(centre, session),
+      openNow: session.openNow,
+      distanceKm: session.distanceKm,
       isIndependent: vendor.isIndependent,
+      byteOffset: session.byteOffset,
       vendor,
-      session,
     };
     if (!after || compareListings(after, match) < 0) matches.push(match);
   }

@@ -13,9 +13,8 @@ interface VendorRow extends SearchFields {
   sessions: SessionRecord[];
 }
 
-export interface IndexedVendor extends SearchFields {
+export interface IndexedVendor extends SearchFields, Bounds {
   searchKey: string;
-  bounds: Bounds;
   sessions: PackedSessions;
 }
 
@@ -26,16 +25,23 @@ const LOOK_AHEAD_MS = 12 * millisecondsInHour;
 /** Bounds the memory and event loop time that loading takes at once. */
 const BATCH_SIZE = 200;
 
-const toIndexedVendor = (row: VendorRow): IndexedVendor => ({
-  id: row.id,
-  name: row.name,
-  searchKey: row.searchKey,
-  cuisines: row.cuisines,
-  deliveryEnabled: row.deliveryEnabled,
-  isIndependent: row.isIndependent,
-  bounds: getPointBounds(row.sessions),
-  sessions: new PackedSessions(row.sessions),
-});
+/** Every field is listed, because V8 stores fields added by a spread outside the object. */
+function toIndexedVendor(row: VendorRow): IndexedVendor {
+  const { south, north, west, east } = getPointBounds(row.sessions);
+  return {
+    south,
+    north,
+    west,
+    east,
+    id: row.id,
+    name: row.name,
+    searchKey: row.searchKey,
+    cuisines: row.cuisines,
+    deliveryEnabled: row.deliveryEnabled,
+    isIndependent: row.isIndependent,
+    sessions: new PackedSessions(row.sessions),
+  };
+}
 
 /** An in-memory copy of the fields that a search filters and sorts by, for times near `createdAt`. */
 export class VendorIndex {

@@ -56,7 +56,8 @@ export class Orders1800000003000 extends SqlMigration {
     );
     CREATE UNIQUE INDEX orders_by_key ON orders (idempotency_key) WHERE idempotency_key IS NOT NULL;
     CREATE INDEX orders_by_session ON orders (session_id, slot_at, id);
-    CREATE INDEX orders_by_user ON orders (user_id, created_at, id) WHERE user_id IS NOT NULL;
+    CREATE INDEX orders_by_user ON orders (user_id, created_at, id) INCLUDE (vendor_id, status)
+      WHERE user_id IS NOT NULL;
     CREATE INDEX orders_by_device ON orders (device_hash, placed_at) WHERE device_hash IS NOT NULL;
     CREATE INDEX orders_never_placed ON orders (network_hash, created_at) WHERE placed_at IS NULL;
     CREATE INDEX orders_on_board ON orders (vendor_id) WHERE on_board;

@@ -46,22 +46,28 @@ const FOLLOWERS = jsonList(
          UNION ALL SELECT user_id, device_hash FROM order_grants WHERE order_id = o.id) follower`,
 );
 
-const selecting = (json: string) => (where: string) =>
-  `SELECT ${json} AS "order" FROM orders o
+const ORDER_JSON = buildJsonObject('o', STORED, COMPUTED);
+
+const RECORD_JSON = buildJsonObject('o', [...STORED, ...BOOKKEEPING], {
+  ...COMPUTED,
+  followers: FOLLOWERS,
+  traderId: 'v.owner_user_id',
+});
+
+const buildSelect = (columns: string, where: string) =>
+  `SELECT ${columns} FROM orders o
    JOIN vendors v ON v.id = o.vendor_id JOIN trading_sessions s ON s.id = o.session_id
    WHERE ${where}`;
 
 /** Rows of `{ order: Order }`. */
-export const selectOrders = selecting(buildJsonObject('o', STORED, COMPUTED));
+export const selectOrders = (where: string) => buildSelect(`${ORDER_JSON} AS "order"`, where);
 
 /** Rows of `{ order: OrderRecord }`. */
-export const selectRecords = selecting(
-  buildJsonObject('o', [...STORED, ...BOOKKEEPING], {
-    ...COMPUTED,
-    followers: FOLLOWERS,
-    traderId: 'v.owner_user_id',
-  }),
-);
+export const selectRecords = (where: string) => buildSelect(`${RECORD_JSON} AS "order"`, where);
+
+/** Rows of `OrderPageRow`, whose `sortTime` is read from `sortColumn`. */
+export const selectPageRows = (sortColumn: string, where: string) =>
+  buildSelect(`${ORDER_JSON}::text AS json, ${isoTime(sortColumn)} AS "sortTime", o.id`, where);
 
 export const WAS_PLACED = 'o.placed_at IS NOT NULL';
 

@@ -4,6 +4,7 @@ import { Access } from '../access/access.decorator';
 import { CurrentCaller, type Caller } from '../access/caller';
 import { PageQueryDto } from '../common/common.dto';
 import { IdParam } from '../common/id-param.decorator';
+import { SerialisedJson } from '../common/serialised-json';
 import { OrdersService } from './orders.service';
 
 @Controller('v1')
@@ -18,11 +19,9 @@ export class OrdersController {
 
   @Get('order-history')
   @Access('signed-in')
-  history(
-    @CurrentCaller() caller: Caller,
-    @Query() { cursor }: PageQueryDto,
-  ): Promise<Reply<'GET /v1/order-history'>> {
-    return this.orders.history(caller, cursor);
+  @SerialisedJson()
+  getHistory(@CurrentCaller() caller: Caller, @Query() { cursor }: PageQueryDto): Promise<string> {
+    return this.orders.getHistoryJson(caller, cursor);
   }
 
   @Get('orders/:id')

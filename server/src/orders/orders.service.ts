@@ -5,7 +5,7 @@ import { subHours } from 'date-fns/subHours';
 import { PAGE_FETCH } from '../common/cursor';
 import { Database } from '../database/database.service';
 import { cancellation, isDead } from './order-move';
-import { orderPage, pageStart } from './order-pages';
+import { pageStart, serialiseOrderPage } from './order-pages';
 import type { Person } from './order-record';
 import { OrderStatusService } from './order-status.service';
 import { publicOrder, readOrder, readOrders } from './order-store';
@@ -15,6 +15,7 @@ import {
   IS_FOLLOWED,
   IS_LIVE,
   selectOrders,
+  selectPageRows,
   WAS_PLACED,
 } from './order.sql';
 
@@ -35,9 +36,12 @@ const FINISHED_PAGE = `${WAS_PLACED} AND NOT ${IS_LIVE} AND (o.created_at, o.id)
 // The inner page keeps a long history from being read whole for the sake of a few found orders.
 const HISTORY = {
   name: 'order-history',
-  text: selectOrders(`o.id = ANY(${GRANTED_IDS}
+  text: selectPageRows(
+    'o.created_at',
+    `o.id = ANY(${GRANTED_IDS}
     || ARRAY(SELECT o.id FROM orders o WHERE o.user_id = $1 AND ${FINISHED_PAGE}))
-    AND ${FINISHED_PAGE}`),
+    AND ${FINISHED_PAGE}`,
+  ),
 };
 
 /** A customer's own orders. */
@@ -59,9 +63,9 @@ export class OrdersService {
     };
   }
 
-  async history(person: Person, cursor?: string) {
+  async getHistoryJson(person: Person, cursor?: string): Promise<string> {
     const params = [...customerParams(person), ...pageStart(cursor)];
-    return orderPage(await readOrders(this.db, HISTORY, params), 'createdAt');
+    return serialiseOrderPage(await this.db.rows(HISTORY, params));
   }
 
   async cancel(person: Person, id: string): Promise<Order> {

@@ -8,6 +8,7 @@ import { isCurrent, pushMessageJson } from './push.sql';
 
 const CLEAN_UP_MS = 60_000;
 
+// The subquery hides the length of $1 from the planner, which would otherwise replan every call.
 const WAITING = {
   name: 'push-waiting',
   text: `
@@ -16,7 +17,7 @@ const WAITING = {
       `FROM push_deliveries d JOIN push_messages m ON m.id = d.message_id
        WHERE d.device_hash = device AND ${isCurrent('m', '$2::timestamptz')} ORDER BY m.position`,
     )} AS messages
-    FROM unnest($1::text[]) device`,
+    FROM unnest((SELECT $1::text[])) device`,
 };
 
 const TAKE = `
