@@ -17,11 +17,11 @@ export default function DeliveryStatus({
   delivery: Delivery;
 }) {
   const { vendor, session } = basket;
-  const { place, problem, choose } = delivery;
-  if (problem) {
-    const action = { label: 'Collect instead', onPress: () => choose('collection') };
+  const { place, errorMessage, selectFulfilment } = delivery;
+  if (errorMessage) {
+    const action = { label: 'Collect instead', onPress: () => selectFulfilment('collection') };
     return (
-      <Banner tone="amber" title="Delivery isn't available" detail={problem} action={action} />
+      <Banner tone="amber" title="Delivery isn't available" detail={errorMessage} action={action} />
     );
   }
   if (place.unknown) return <PositionPrompt {...place} />;

@@ -1,13 +1,14 @@
 import Bike from 'lucide-react-native/icons/bike';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import type { Ref } from 'react';
+import { memo, type Ref } from 'react';
 import { View } from 'react-native';
 import { pitchWords } from '@trundle/shared/orderWords';
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import Segmented from '../../components/Segmented';
 import type { Basket } from '../../store/basketRules';
+import type { CheckoutAnswers } from '../../store/checkoutDraft';
 import AddressFields from '../common/AddressFields';
 import DeliveryStatus from './DeliveryStatus';
 import type { AnswersForm } from './useAnswers';
@@ -17,6 +18,8 @@ const FULFILMENT_OPTIONS = [
   { value: 'collection', label: 'Collection', icon: ShoppingBag },
   { value: 'delivery', label: 'Delivery', icon: Bike },
 ] as const;
+
+const MemoisedAddressFields = memo(AddressFields<CheckoutAnswers>);
 
 interface Props {
   form: AnswersForm;
@@ -35,7 +38,7 @@ export default function FulfilmentSection({ form, basket, delivery, statusRef }:
           label="Collection or delivery"
           options={FULFILMENT_OPTIONS}
           value={delivery.fulfilment}
-          onChange={delivery.choose}
+          onChange={delivery.selectFulfilment}
         />
       )}
       {delivery.fulfilment === 'collection' ? (
@@ -44,7 +47,7 @@ export default function FulfilmentSection({ form, basket, delivery, statusRef }:
         </RowGroup>
       ) : (
         <>
-          {deliveryEnabled && <AddressFields form={form} />}
+          {deliveryEnabled && <MemoisedAddressFields form={form} />}
           <View ref={statusRef} collapsable={false}>
             <DeliveryStatus basket={basket} delivery={delivery} />
           </View>

@@ -23,7 +23,7 @@ export function getCheckoutBlocker(checkout: CheckoutState): CheckoutBlocker | n
   const amountError = amountProblem(totals, basket.vendor.minOrderPence);
   if (amountError) return { ...BACK_TO_BASKET, message: amountError };
 
-  if (delivery.problem) return { actionLabel: 'See delivery options', section: 'delivery' };
+  if (delivery.errorMessage) return { actionLabel: 'See delivery options', section: 'delivery' };
   if (delivery.place.unknown && !delivery.place.position)
     return { actionLabel: 'Check your postcode', section: 'delivery' };
   if (readyTime.unavailableSlot) return { actionLabel: 'Choose a new time', section: 'readyTime' };

@@ -17,18 +17,23 @@ export function useDelivery(
   profile?: Profile,
 ) {
   const { field } = useController({ control, name: 'fulfilment' });
-  const postcode = useWatch({ control, name: 'address.postcode' });
+  // Blank until the postcode is complete, so that a keystroke does not re-render the screen.
+  const postcode = useWatch({
+    control,
+    name: 'address.postcode',
+    compute: text => FIELDS.postcode(text).value ?? '',
+  });
   const lastAddress = useAppSelector(state => state.checkoutDraft.lastAddress);
-  const known = [profile?.defaultAddress, lastAddress].find(
-    each => each?.postcode === FIELDS.postcode(postcode).value,
+  const savedAddress = [profile?.defaultAddress, lastAddress].find(
+    address => address?.postcode === postcode,
   );
 
-  const wanted = field.value === 'delivery';
-  const place = usePostcodePlace(wanted ? postcode : '', known);
+  const isDelivery = field.value === 'delivery';
+  const place = usePostcodePlace(isDelivery ? postcode : '', savedAddress);
   return {
     fulfilment: field.value,
     place,
-    problem: wanted ? deliveryProblem(vendor, session, place.point ?? session) : null,
-    choose: (fulfilment: Fulfilment) => field.onChange(fulfilment),
+    errorMessage: isDelivery ? deliveryProblem(vendor, session, place.point ?? session) : null,
+    selectFulfilment: (fulfilment: Fulfilment) => field.onChange(fulfilment),
   };
 }

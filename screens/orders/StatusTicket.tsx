@@ -7,24 +7,24 @@ import { describeTiming } from '../../components/orders/orderPhrases';
 import Text from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { colours, TINTS, tones } from '../../theme/colours';
-import { statusWords } from './trackingWords';
+import { describeStatus } from './trackingWords';
 
-const USES = { collection: 'Show this at the hatch', delivery: 'Your reference' };
+const REFERENCE_CAPTIONS = { collection: 'Show this at the hatch', delivery: 'Your reference' };
 
-/** Where the order stands, with its reference large enough to read across a counter. */
+/** The order's status and, while it is live, its reference in large type. */
 export default function StatusTicket({ order, now }: { order: Order; now: number }) {
-  const { title, detail } = statusWords(order);
+  const { title, detail } = describeStatus(order);
   useAnnouncement(`${title}. ${detail}`);
   const live = isLive(order.status);
-  const ending = order.status === 'completed' ? 'bottle' : 'chilli';
-  const spelt = `Reference ${[...order.publicRef].join(' ')}`;
+  const finalTone = order.status === 'completed' ? 'bottle' : 'chilli';
+  const spokenReference = `Reference ${[...order.publicRef].join(' ')}`;
 
   return (
-    <View className={clsx('overflow-hidden rounded-card', live ? 'bg-bottle' : TINTS[ending])}>
+    <View className={clsx('overflow-hidden rounded-card', live ? 'bg-bottle' : TINTS[finalTone])}>
       <Awning
         stripes={13}
         height={24}
-        paint={live ? colours.saffron : tones[ending]}
+        paint={live ? colours.saffron : tones[finalTone]}
         ground={colours.card}
       />
       <View className="gap-4 p-4">
@@ -33,7 +33,7 @@ export default function StatusTicket({ order, now }: { order: Order; now: number
             role="heading"
             aria-level={2}
             variant="title"
-            tone={live ? 'white' : ending}
+            tone={live ? 'white' : finalTone}
             maxFontSizeMultiplier={1.5}
             className="text-center"
           >
@@ -44,11 +44,11 @@ export default function StatusTicket({ order, now }: { order: Order; now: number
           </Text>
         </View>
         {live ? (
-          <View className="items-center gap-1 rounded-field border border-dashed border-saffron p-3">
+          <View className="items-center gap-1 rounded-field border border-dashed border-saffron px-1 py-3">
             <Text variant="label" tone="white" className="text-center">
-              {USES[order.fulfilment]}
+              {REFERENCE_CAPTIONS[order.fulfilment]}
             </Text>
-            <View accessible role="img" aria-label={spelt} className="max-w-full">
+            <View accessible role="img" aria-label={spokenReference} className="max-w-full">
               <Text
                 variant="hero"
                 tone="saffron"

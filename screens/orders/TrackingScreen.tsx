@@ -11,7 +11,7 @@ import OfflineBanner from '../common/OfflineBanner';
 import { pollWhile } from './pollWhile';
 import Tracking from './Tracking';
 
-const STALE = "Your order may have moved on. We'll keep trying.";
+const STALE_MESSAGE = "This may be out of date. We'll keep trying.";
 
 export default function TrackingScreen({ route }: ScreenProps<'Tracking'>) {
   const id = route.params.orderId;
@@ -28,9 +28,9 @@ export default function TrackingScreen({ route }: ScreenProps<'Tracking'>) {
     );
   const warning =
     online && query.error ? (
-      <Banner tone="amber" title="Not updating" detail={STALE} />
+      <Banner tone="amber" title="Not updating" detail={STALE_MESSAGE} />
     ) : (
-      <OfflineBanner detail={STALE} />
+      <OfflineBanner detail={STALE_MESSAGE} />
     );
   return <Tracking key={id} order={order} warning={warning} />;
 }

@@ -4,7 +4,7 @@ import { formatPence } from '@trundle/shared/money';
 import { moneyGoal } from '@trundle/shared/orderStatus';
 import { whyItEnded } from '@trundle/shared/orderWords';
 
-export function statusWords(order: Order): { title: string; detail: string } {
+export function describeStatus(order: Order): { title: string; detail: string } {
   const {
     vendor: { name },
     expiresAt,
@@ -24,7 +24,7 @@ export function statusWords(order: Order): { title: string; detail: string } {
     case 'out_for_delivery':
       return { title: 'On its way', detail: `${name} is bringing it to you.` };
     case 'completed':
-      return { title: 'Order completed', detail: 'We hope you enjoyed it.' };
+      return { title: 'Order completed', detail: 'Thank you for your order.' };
     case 'rejected':
     case 'cancelled':
       return {
