@@ -1,8 +1,9 @@
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { request } from 'node:http';
 import { isBuiltin } from 'node:module';
-import { relative } from 'node:path';
+import { dirname, relative } from 'node:path';
 import { build } from 'rolldown';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { ApiClient } from '../../test/support/api-client';
@@ -81,6 +82,26 @@ test('told to stop, it closes its streams, finishes the request in hand and exit
   const [response] = await once(inHand.end('{"name":"Last Orders"}'), 'response');
   expect(response.resume().statusCode).toBe(200);
   expect(await exit).toBe(0);
+});
+
+test('SIGTERM to `npm run start:server` shuts the server down cleanly', async () => {
+  await build(buildConfig);
+  const env = standIns.environment(database.url, await freePort());
+  const npm = spawn('npm', ['run', 'start:server'], {
+    cwd: dirname(buildConfig.cwd),
+    env: { ...process.env, ...env },
+    stdio: 'ignore',
+  });
+  const exited = once(npm, 'exit');
+  onTestFinished(() => {
+    npm.kill();
+  });
+  await expect.poll(() => fetch(`${env.PUBLIC_URL}/health`)).toHaveProperty('status', 200);
+
+  npm.kill('SIGTERM');
+
+  const [exitCode] = await exited;
+  expect(exitCode).toBe(0);
 });
 
 test('it says in one sentence why it cannot start', async () => {
