@@ -28,7 +28,7 @@ export default function BasketChanges({ title = 'Something has changed since you
       {clashingLines.map(line => (
         <Button
           key={lineKey(line)}
-          label={`Take out ${lineName(line)}`}
+          label={`Remove ${lineName(line)} from basket`}
           onPress={() => dispatch(lineRemoved(lineKey(line)))}
         />
       ))}

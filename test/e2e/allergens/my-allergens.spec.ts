@@ -73,6 +73,16 @@ test('The item sheet marks only the clashing options', async ({ backend, openPho
   await expect(getOptionRow(phone, 'Ketchup')).not.toContainText('On your list');
 });
 
+test('A cross-contact statement that mentions one of my allergens is flagged', async ({
+  backend,
+  openPhone,
+}) => {
+  const vendor = { crossContact: 'Every dish is cooked in the same wok as peanuts and prawns.' };
+  const { phone } = await setUpMenu({ backend, openPhone }, { vendor });
+  await avoidAllergens(phone, 'Peanuts', 'Sesame');
+  await expect(await openDish(phone, 'Burrito')).toContainText('Check this against your list');
+});
+
 test('Hiding removes the clashing dishes and says how many', async ({ backend, openPhone }) => {
   const { phone } = await setUpAllergicGuest({ backend, openPhone });
   await toggleHideClashes(phone);
@@ -146,7 +156,7 @@ test('Editing a basket line to a clashing option asks first', async ({ backend, 
   await expect(phone.role('heading', 'This contains Sesame')).toBeVisible();
 });
 
-test('A basket line that gains one of my allergens is taken out in one tap', async ({
+test('A basket line that gains one of my allergens is removed in one tap', async ({
   backend,
   openPhone,
 }) => {
@@ -155,7 +165,7 @@ test('A basket line that gains one of my allergens is taken out in one tap', asy
   await updateMenuItem(trader, 'Chips', { allergens: declareMayContain('peanuts') });
   await viewBasket(phone);
 
-  await phone.tap('Take out Chips with Ketchup');
+  await phone.tap('Remove Chips with Ketchup from basket');
   await expect(phone.role('heading', 'Your basket is empty')).toBeVisible();
   await expect(getBasketChanges(phone)).toBeHidden();
 });
