@@ -21,7 +21,11 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver.js',
   globalSetup: './test/screens/compileStyles.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
-  moduleNameMapper: { '\\.css$': '<rootDir>/test/screens/emptyModule.js' },
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/screens/emptyModule.js',
+    // The entry that Metro resolves. The CommonJS build's worklets capture whole modules.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+  },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
   testTimeout: 120_000,
