@@ -10,18 +10,17 @@ import { found, Refusal } from './refusals';
 import { createWorld } from './world';
 
 type Target = Route | 'all';
-type Trouble = (response: ServerResponse) => unknown;
+type Fault = (response: ServerResponse) => unknown;
 
-/** The whole API from memory. `delay`, `fail` and `refuse` each last until what they return is called. */
+/** Serves every route from memory. `delay`, `fail` and `refuse` each return a function that removes the fault. */
 export async function startApi() {
-  const troubles = new Map<Target, Trouble>();
-  const calls: Route[] = [];
+  const faults = new Map<Target, Fault>();
   const paymentSwitch = await startSwitch();
 
   const server = createServer({ keepAliveTimeout: 60_000 }, (request, response) =>
     answer(world, request, response, route => {
-      calls.push(route);
-      return (troubles.get(route) ?? troubles.get('all'))?.(response);
+      const fault = faults.get(route) ?? faults.get('all');
+      return fault?.(response);
     }),
   );
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -32,10 +31,10 @@ export async function startApi() {
 
   const inbox = { codeFor: async (email: string) => found(world.mailed.get(email)) };
 
-  function cause(target: Target, trouble: Trouble, onEnd?: () => void) {
-    troubles.set(target, trouble);
+  function injectFault(target: Target, fault: Fault, onEnd?: () => void) {
+    faults.set(target, fault);
     return () => {
-      troubles.delete(target);
+      faults.delete(target);
       onEnd?.();
     };
   }
@@ -45,16 +44,15 @@ export async function startApi() {
     switch: paymentSwitch,
     inbox,
     client: (deviceId?: string) => new ApiClient(world.url, inbox, deviceId),
-    callsTo: (route: Route) => calls.filter(each => each === route).length,
     delay(target: Target) {
       let release: (() => void) | undefined;
       const released = new Promise<void>(resolve => (release = resolve));
-      return cause(target, () => released, release);
+      return injectFault(target, () => released, release);
     },
-    /** Drops the connection without an answer. */
-    fail: (target: Target) => cause(target, response => response.destroy()),
+    /** Drops the connection without a response. */
+    fail: (target: Target) => injectFault(target, response => response.destroy()),
     refuse: (target: Target, body: ErrorBody) =>
-      cause(target, () => Promise.reject(new Refusal(body))),
+      injectFault(target, () => Promise.reject(new Refusal(body))),
     async stop() {
       server.close().closeAllConnections();
       await Promise.all([once(server, 'close'), paymentSwitch.stop()]);
