@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { clashesWith, combineAllergens, listsAny } from '@trundle/shared/allergens';
+import { hasClash } from '@trundle/shared/allergens';
 import { formatPence, totalsOf } from '@trundle/shared/money';
 import { amountProblem } from '@trundle/shared/orderCheck';
 import Button from '../../components/Button';
@@ -10,7 +10,6 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { Basket } from '../../store/basketRules';
 import { selectOnline } from '../../store/connection';
 import { selectMyAllergens } from '../../store/myAllergens';
-import { allergenPhrase } from '../../utils/allergenPhrase';
 import { feeNote } from '../../utils/deliveryWords';
 import { takesOrders } from '../../utils/sessionChoice';
 
@@ -20,7 +19,7 @@ export default function BasketFooter({ basket, now }: { basket: Basket; now: num
   const isOnline = useAppSelector(selectOnline);
   const avoided = useAppSelector(selectMyAllergens);
   const totals = totalsOf(lines, 'collection', vendor.deliveryFeePence);
-  const clashes = clashesWith(combineAllergens(lines.map(line => line.allergens)), avoided);
+  const hasClashingLine = lines.some(line => hasClash(line.allergens, avoided));
   const fee = feeNote(vendor);
 
   function getCheckoutBlocker() {
@@ -39,9 +38,9 @@ export default function BasketFooter({ basket, now }: { basket: Basket; now: num
           {blocker}
         </Text>
       )}
-      {!blocker && listsAny(clashes) && (
+      {!blocker && hasClashingLine && (
         <Text variant="label" tone="chilli" maxFontSizeMultiplier={1.3}>
-          On your list: this order {allergenPhrase(clashes)}
+          This order has something on your allergen list
         </Text>
       )}
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">

@@ -143,7 +143,7 @@ test('A clashing dish that was added anyway is flagged beside Checkout', async (
   const { phone } = await setUpAllergicGuest({ backend, openPhone });
   await addDish(phone, 'Pad thai', { answer: 'Add anyway' });
   await viewBasket(phone);
-  await expect(phone.text('On your list: this order contains Peanuts')).toBeInViewport();
+  await expect(phone.text('This order has something on your allergen list')).toBeInViewport();
 });
 
 test('Editing a basket line to a clashing option asks first', async ({ backend, openPhone }) => {
