@@ -5,7 +5,7 @@ import { isListed, isOpen } from '@trundle/shared/trading';
 
 export type Filters = Pick<NearbyQuery, 'q' | 'cuisine' | 'delivers' | 'favourites'>;
 
-export type SearchArea = Required<Omit<NearbyQuery, keyof Filters>>;
+type SearchArea = Required<Omit<NearbyQuery, keyof Filters>>;
 
 export type Search = SearchArea & Filters;
 

@@ -88,9 +88,10 @@ export class VendorIndex {
       new Date(this.createdAt - LOOK_BACK_MS),
       new Date(listingHorizon(this.createdAt + LOOK_AHEAD_MS)),
     ]);
+    // A deleted vendor has no row, so every id is removed before the listed ones are added back.
+    for (const vendorId of vendorIds) this.vendorsById.delete(vendorId);
     for (const row of rows) {
       if (row.sessions.length > 0) this.vendorsById.set(row.id, toIndexedVendor(row));
-      else this.vendorsById.delete(row.id);
     }
   }
 }
