@@ -1,6 +1,5 @@
 import { memo } from 'react';
-import { useController, useWatch } from 'react-hook-form';
-import { listAllergens } from '@trundle/shared/allergenWords';
+import { useController } from 'react-hook-form';
 import { FIELDS } from '@trundle/shared/fields';
 import type { FieldRule } from '@trundle/shared/fields/rule';
 import AllergenPicker from '../../components/allergens/AllergenPicker';
@@ -13,6 +12,7 @@ import type { Basket } from '../../store/basketRules';
 import KitchenStatement from '../common/KitchenStatement';
 import AllergyConsent from './AllergyConsent';
 import { describeClashes } from './purchase';
+import UnsharedAllergyWarning from './UnsharedAllergyWarning';
 import type { AnswersForm } from './useAnswers';
 import type { ScrollToView } from './useScrollToView';
 
@@ -30,9 +30,7 @@ function AllergySection({ form, basket: { vendor, lines }, scrollToView }: Props
     name: 'allergy.allergens',
     rules: { deps: 'allergy.details' },
   });
-  const details = useWatch({ control, name: 'allergy.details' }).trim();
   const clashes = describeClashes(lines, allergens.value);
-  const unsharedText = [listAllergens(allergens.value), details].filter(Boolean).join(', ');
 
   const validateDetails: FieldRule<string> = text =>
     FIELDS.note(text).value === '' && form.getValues('allergy.allergens').length === 0
@@ -71,9 +69,7 @@ function AllergySection({ form, basket: { vendor, lines }, scrollToView }: Props
           <AllergyConsent form={form} vendorName={vendor.name} scrollToView={scrollToView} />
         </>
       ) : (
-        !!unsharedText && (
-          <Banner tone="amber" title={`${vendor.name} won't be told about: ${unsharedText}`} />
-        )
+        <UnsharedAllergyWarning form={form} vendorName={vendor.name} />
       )}
     </Section>
   );

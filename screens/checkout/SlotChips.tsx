@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
 import { formatTime } from '@trundle/shared/londonTime';
 import Chip from '../../components/Chip';
+import SlotChip from './SlotChip';
 import type { ReadyTime } from './useReadyTime';
 
 const VISIBLE_SLOT_COUNT = 6;
@@ -22,14 +23,12 @@ interface Props {
 export default function SlotChips({ readyTime, onOpenPicker }: Props) {
   return (
     <View role="radiogroup" aria-label="Ready time" className="flex-row flex-wrap gap-2">
-      {listVisibleSlots(readyTime).map(({ at, full }) => (
-        <Chip
-          key={at}
-          role="radio"
-          label={full ? `${formatTime(at)} Full` : formatTime(at)}
-          selected={at === readyTime.readyAt}
-          disabled={full}
-          onPress={() => readyTime.selectTime(at)}
+      {listVisibleSlots(readyTime).map(slot => (
+        <SlotChip
+          key={slot.at}
+          {...slot}
+          isSelected={slot.at === readyTime.readyAt}
+          onSelect={readyTime.selectTime}
         />
       ))}
       <Chip role="button" label="Another time" icon={Clock} onPress={onOpenPicker} />

@@ -53,6 +53,6 @@ export function useReadyTime({ control }: AnswersForm, { vendor, session }: Bask
     readyAt: isAvailable ? selectedTime : undefined,
     /** The selected slot, if it is full or has expired. */
     unavailableSlot,
-    selectTime: (at: IsoTime) => field.onChange(at),
+    selectTime: field.onChange,
   };
 }
