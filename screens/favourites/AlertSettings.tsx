@@ -46,7 +46,7 @@ export default function AlertSettings({ profile }: { profile: Profile }) {
         <Notice
           icon={BellRing}
           title="Never miss your favourite van"
-          hint="We'll say where they've parked, how far it is and when they close. You choose how near counts."
+          hint="We'll say where they've parked, how far it is and when they close."
         />
       )}
       {nearbyAlerts && address && (
