@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import MapView from '../../services/native/MapView';
-import { pressButton } from '../../test/screens/interactions';
-import { api, createDevice, renderApp } from '../../test/screens/renderApp';
-import { setUpTrader } from '../../test/support/trader';
-import VendorMap from './VendorMap';
+import { pressButton } from './interactions';
+import { api, createDevice, renderApp } from './renderApp';
+import { setUpTrader } from '../support/trader';
+import VendorMap from '../../screens/discover/VendorMap';
 
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'Map', Marker: 'Marker' }));
 
