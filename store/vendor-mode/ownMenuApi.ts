@@ -1,3 +1,4 @@
+import { current } from '@reduxjs/toolkit';
 import type { QueryReturnValue } from '@reduxjs/toolkit/query';
 import type { Menu, MenuOption, StockEdit } from '@trundle/shared/api/menu';
 import { searchKey } from '@trundle/shared/discovery';
@@ -17,23 +18,36 @@ const readApi = api.injectEndpoints({
 const cacheMenu = (value: Menu) =>
   readApi.util.upsertQueryEntries([{ endpointName: 'ownMenu', arg: undefined, value }]);
 
-const restocked = (id: string, stock: StockEdit) =>
-  readApi.util.updateQueryData('ownMenu', undefined, menu => {
-    const items = itemsOf(menu);
-    const isMeant = (part: { id: string }) => part.id === id;
-    Object.assign(items.find(isMeant) ?? items.flatMap(optionsOf).find(isMeant) ?? {}, stock);
+const selectOwnMenu = readApi.endpoints.ownMenu.select();
+
+const findPart = (item: MenuItem, id: string) =>
+  [item, ...optionsOf(item)].find(part => part.id === id);
+
+/** Applies `stock` to the cached dish or option with `id`. */
+const patchCachedStock = (id: string, stock: StockEdit) =>
+  readApi.util.updateQueryData('ownMenu', undefined, draft => {
+    // Searches a snapshot, because reading the draft creates a proxy for every dish and option.
+    current(draft).sections.forEach((section, sectionIndex) => {
+      const itemIndex = section.items.findIndex(item => findPart(item, id));
+      const draftItem = draft.sections[sectionIndex]?.items[itemIndex];
+      const draftPart = draftItem && findPart(draftItem, id);
+      if (draftPart) Object.assign(draftPart, stock);
+    });
   });
 
 /** Finds the cached menu's other options with the same `name` and `soldOut` value. */
 export const findMatchingOptions =
   ({ id, name, soldOut }: MenuOption): Thunk<MenuOption[]> =>
-  (_, getState) =>
-    itemsOf(readApi.endpoints.ownMenu.select()(getState()).data ?? { sections: [] })
+  (_, getState) => {
+    const menu = selectOwnMenu(getState()).data;
+    if (!menu) return [];
+    const nameKey = searchKey(name);
+    return itemsOf(menu)
       .flatMap(optionsOf)
       .filter(
-        other =>
-          other.id !== id && other.soldOut === soldOut && searchKey(other.name) === searchKey(name),
+        other => other.id !== id && other.soldOut === soldOut && searchKey(other.name) === nameKey,
       );
+  };
 
 type MenuResult = QueryReturnValue<Menu, Failure, undefined>;
 
@@ -78,7 +92,8 @@ export const {
       queryFn: ({ resource, ...input }, context) =>
         send(context, `PATCH /v1/trader/${resource}/:id/stock`, input),
       onQueryStarted({ id, body }, { dispatch, queryFulfilled }) {
-        queryFulfilled.catch(dispatch(restocked(id, body)).undo);
+        const patch = dispatch(patchCachedStock(id, body));
+        queryFulfilled.catch(patch.undo);
       },
       invalidatesTags: ['OwnMenu', 'Menu'],
     }),

@@ -27,6 +27,7 @@ interface Props {
 function TicketList({ lanes, lane, isStale, target }: Props) {
   const list = useRef<FlashListRef<Order>>(null);
   const [sheet, setSheet] = useState<TicketSheet>();
+  const [sheetCloseCount, setSheetCloseCount] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
 
   const orders = useMemo(() => [...lanes.cancelled, ...lanes[lane]], [lanes, lane]);
@@ -36,7 +37,7 @@ function TicketList({ lanes, lane, isStale, target }: Props) {
   const OrderSheet = sheet?.type === 'late' ? LateSheet : ReasonSheet;
 
   // A change to any of these shifts or uncovers every ticket, so they form the first row's key.
-  const layoutKey = [lane, isStale, headerHeight, sheetOrder?.id].join();
+  const layoutKey = [lane, isStale, headerHeight, sheetCloseCount].join();
   const ticketKeys = orders.map(order => order.id + order.updatedAt);
   const stableTicketCount = useStableRowCount([layoutKey, ...ticketKeys]) - 1;
 
@@ -53,6 +54,11 @@ function TicketList({ lanes, lane, isStale, target }: Props) {
     if (targetIndex > 0) list.current?.scrollToIndex({ index: targetIndex, animated: false });
     else list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [target, targetIndex]);
+
+  function closeSheet() {
+    setSheet(undefined);
+    setSheetCloseCount(count => count + 1);
+  }
 
   return (
     <>
@@ -87,7 +93,7 @@ function TicketList({ lanes, lane, isStale, target }: Props) {
           />
         }
       />
-      {sheetOrder && <OrderSheet order={sheetOrder} onClose={() => setSheet(undefined)} />}
+      {sheetOrder && <OrderSheet order={sheetOrder} onClose={closeSheet} />}
     </>
   );
 }

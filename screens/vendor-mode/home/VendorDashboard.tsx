@@ -1,7 +1,9 @@
+import { useMemo } from 'react';
 import type { OwnVendor } from '@trundle/shared/api/trader';
 import { toMs } from '@trundle/shared/londonTime';
 import Pending from '../../../components/Pending';
 import Screen from '../../../components/Screen';
+import { useValueAfterPaint } from '../../../components/useValueAfterPaint';
 import { useKeepFresh } from '../../../hooks/useKeepFresh';
 import { useNow } from '../../../hooks/useNow';
 import { useOwnSessions } from '../../../hooks/vendor-mode/useOwnSessions';
@@ -21,8 +23,12 @@ export default function VendorDashboard({ vendor }: { vendor: OwnVendor }) {
   const upcoming = useOwnSessions('upcoming');
   useKeepFresh(upcoming.query);
 
-  const menu = menuQuery.data;
-  const sessions = upcoming.sessions?.filter(session => toMs(session.endsAt) > now);
+  // Deferred so that a stock tap on the screen above this one does not wait for these counts.
+  const menu = useValueAfterPaint(menuQuery.data);
+  const sessions = useMemo(
+    () => upcoming.sessions?.filter(session => toMs(session.endsAt) > now),
+    [upcoming.sessions, now],
+  );
   const steps = menu && sessions ? listSetupSteps({ vendor, menu, sessions }, now) : [];
 
   return (

@@ -1,5 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { OwnSession, OwnVendor } from '@trundle/shared/api/trader';
 import { formatDay, formatHours } from '@trundle/shared/londonTime';
@@ -20,7 +21,7 @@ interface Props {
 }
 
 /** Shows the open session, or else the first of `sessions`, with its totals. */
-export default function VendorSummaryCard({ vendor, sessions, now }: Props) {
+function VendorSummaryCard({ vendor, sessions, now }: Props) {
   const session = sessions.find(each => isOpen(each, now)) ?? sessions[0];
   const sessionStats = session && {
     Orders: countSessionOrders(session),
@@ -49,3 +50,5 @@ export default function VendorSummaryCard({ vendor, sessions, now }: Props) {
     </Card>
   );
 }
+
+export default memo(VendorSummaryCard);

@@ -33,14 +33,14 @@ export default function FoodFields({ path = '', autoFocus }: Props) {
           rule={FIELDS.name}
           autoFocus={autoFocus}
           {...getNextKeyProps(() => setFocus(`${path}pricePence`))}
-          className="basis-scaled-32 max-w-full grow-[6]"
+          className="max-w-full grow-[6] basis-scaled-32"
         />
         <FormField
           control={control}
           name={`${path}pricePence`}
           {...labels.price}
           {...KEYBOARDS.decimal}
-          className="basis-scaled-24 grow"
+          className="grow basis-scaled-24"
         />
       </View>
       <AllergenField control={control} path={path} />

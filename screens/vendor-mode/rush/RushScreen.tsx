@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { MenuItem } from '@trundle/shared/api/menu';
 import { searchKey } from '@trundle/shared/discovery';
@@ -38,6 +38,12 @@ export default function RushScreen() {
   const items = useMemo(() => (query.data ? itemsOf(query.data) : []), [query.data]);
   const searchTerm = searchKey(useValueAfterPaint(search));
   const toggleSoldOut = useToggleSoldOut();
+  const renderItem = useCallback(
+    ({ item }: { item: MenuItem }) => (
+      <StockCard item={item} onToggle={toggleSoldOut} onCount={setPortionsItem} />
+    ),
+    [toggleSoldOut],
+  );
 
   return (
     <Screen title="Rush controls" scroll={false}>
@@ -45,9 +51,7 @@ export default function RushScreen() {
         <List
           data={searchTerm ? items.filter(item => matchesSearch(item, searchTerm)) : items}
           keyExtractor={item => item.id}
-          renderItem={({ item }) => (
-            <StockCard item={item} onToggle={toggleSoldOut} onCount={setPortionsItem} />
-          )}
+          renderItem={renderItem}
           ListHeaderComponent={
             <View className="gap-3 pb-3">
               {!search && <OrderLimitControls />}
