@@ -1,3 +1,4 @@
+import type { Pool } from 'pg';
 import { DataSource } from 'typeorm';
 import { expect, onTestFinished, test } from 'vitest';
 import { createScratchDatabase } from '../../../test/support/database';
@@ -36,4 +37,18 @@ test('every migration can be reverted, and applied again', async () => {
   for (let left = length; left > 0; left--) await dataSource.undoLastMigration();
   expect(await dataSource.query(TABLES)).toEqual([{ tablename: 'migrations' }]);
   expect(await dataSource.runMigrations()).toHaveLength(length);
+});
+
+test('a connection terminated before TypeORM receives it raises no uncaught exception', async () => {
+  const dataSource = await migrated();
+  const pool: Pool = (dataSource.driver as any).master;
+  const client = await pool.connect();
+  // events.once would add an error listener of its own.
+  const ended = new Promise(resolve => client.once('end', resolve));
+
+  await expect(client.query('SELECT pg_terminate_backend(pg_backend_pid())')).rejects.toThrow();
+  await ended;
+  client.release();
+
+  expect(await dataSource.query('SELECT 1 AS one')).toEqual([{ one: 1 }]);
 });
