@@ -1,6 +1,6 @@
 import { current } from '@reduxjs/toolkit';
 import type { QueryReturnValue } from '@reduxjs/toolkit/query';
-import type { Menu, MenuOption, StockEdit } from '@trundle/shared/api/menu';
+import type { Menu, MenuItem, MenuOption, StockEdit } from '@trundle/shared/api/menu';
 import { searchKey } from '@trundle/shared/discovery';
 import { itemsOf, optionsOf } from '@trundle/shared/menuRules';
 import type { Failure } from '../../services/http';
