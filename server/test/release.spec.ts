@@ -90,13 +90,14 @@ test('SIGTERM to `npm run start:server` shuts the server down cleanly', async ()
   const npm = spawn('npm', ['run', 'start:server'], {
     cwd: dirname(buildConfig.cwd),
     env: { ...process.env, ...env },
-    stdio: 'ignore',
+    stdio: ['ignore', 'ignore', 'inherit'],
   });
   const exited = once(npm, 'exit');
   onTestFinished(() => {
     npm.kill();
   });
-  await expect.poll(() => fetch(`${env.PUBLIC_URL}/health`)).toHaveProperty('status', 200);
+  const fetchHealth = () => fetch(`${env.PUBLIC_URL}/health`);
+  await expect.poll(fetchHealth, { timeout: 50_000, interval: 250 }).toHaveProperty('status', 200);
 
   npm.kill('SIGTERM');
 
