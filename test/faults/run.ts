@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { letDustSettle } from './aftermath';
+import { waitUntilIdle } from './aftermath';
 import { audit } from './audit';
 import { environmentWithout, GUARDS, type Guard } from './guards';
 import { startHavoc } from './havoc';
@@ -35,7 +35,7 @@ async function trial(orders: number, seed: number, without?: Guard) {
     await Promise.all(Array.from({ length: CUSTOMERS_AT_ONCE }, queueOfCustomers));
     await blow;
 
-    await letDustSettle(world, without ? 10 : 90);
+    await waitUntilIdle(world, without ? 10 : 90);
     const { findings, figures } = await audit(world, visits);
     const seconds = Math.round((Date.now() - began) / 1000);
     return { findings, figures: { seed, ...figures, ...havoc.tally, seconds } };
