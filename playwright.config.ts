@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions, PHONE } from './test/e2e/support/browser';
 
@@ -6,7 +7,8 @@ export default defineConfig({
   globalSetup: './test/e2e/support/buildWeb.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  // Each worker runs a browser, a server and a pool of PostgreSQL connections.
+  workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -1,9 +1,15 @@
 import which from 'which';
 
-const installed = ['chromium', 'chromium-browser', 'google-chrome'].map(name =>
-  which.sync(name, { nothrow: true }),
-);
-const executablePath = process.env.CHROMIUM_PATH || installed.find(Boolean);
+// The headless shell is preferred because it starts no browser UI for each context.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
+
+const installedPaths = EXECUTABLE_NAMES.map(name => which.sync(name, { nothrow: true }));
+const executablePath = process.env.CHROMIUM_PATH || installedPaths.find(Boolean);
 if (!executablePath)
   throw new Error('Chromium is not on the PATH: install it, or set CHROMIUM_PATH.');
 
