@@ -19,7 +19,7 @@ const STEPS = [
 ];
 
 export default {
-  content: ['./App.tsx', './{components,screens,navigation,services,theme,dev}/**/*.{ts,tsx}'],
+  content: ['./App.tsx', './{components,screens,navigation,services,theme}/**/*.{ts,tsx}'],
   presets: [nativewind],
   darkMode: 'class',
   theme: {

@@ -8,7 +8,7 @@ export default defineConfig({
   plugins: [
     rnw({ jsxImportSource: 'nativewind', babel: { plugins: ['react-native-worklets/plugin'] } }),
   ],
-  css: { postcss: { plugins: [tailwind()] } },
+  css: { postcss: { plugins: [tailwind('dev/web/tailwind.config.ts')] } },
   logLevel: 'error',
   build: { emptyOutDir: true, reportCompressedSize: false },
 });
