@@ -1,4 +1,4 @@
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 
 /** The keyboard and autofill for each kind of field. */
 export const KEYBOARDS = {
@@ -13,7 +13,7 @@ export const KEYBOARDS = {
     autoCapitalize: 'words',
   },
   town: {
-    autoComplete: 'postal-address-locality',
+    autoComplete: Platform.OS === 'android' ? 'postal-address-locality' : undefined,
     textContentType: 'addressCity',
     autoCapitalize: 'words',
   },
