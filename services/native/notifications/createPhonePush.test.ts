@@ -33,7 +33,9 @@ const permit = authorizationStatus =>
 const fetchInBackground = (timeout = false) =>
   BackgroundFetch.registerHeadlessTask.mock.lastCall[0]({ taskId: 'task', timeout });
 
-function setUp(os, getItem = async () => JSON.stringify({ deviceId: 'phone' })) {
+const connectivity = { subscribe: jest.fn() };
+
+function setUpPush(os, getItem = async () => JSON.stringify({ deviceId: 'phone' })) {
   jest.useFakeTimers().clearAllMocks();
   Platform.OS = os;
   moveApp('active');
@@ -42,12 +44,12 @@ function setUp(os, getItem = async () => JSON.stringify({ deviceId: 'phone' })) 
   return createPhonePush({
     apiUrl: 'https://api.example.com',
     secureStore: { getItem },
-    connectivity: { subscribe: jest.fn() },
+    connectivity,
   });
 }
 
 it('rings for a new order, and keeps markup as text', async () => {
-  setUp('android');
+  setUpPush('android');
   await fetchInBackground();
   expect(notifee.createChannel.mock.lastCall[0]).toMatchObject({
     id: 'board',
@@ -65,7 +67,7 @@ it('rings for a new order, and keeps markup as text', async () => {
 });
 
 it('sends no receipt for a message whose channel is switched off', async () => {
-  setUp('android');
+  setUpPush('android');
   moveApp('background');
   notifee.isChannelBlocked.mockResolvedValueOnce(true);
   await fetchInBackground();
@@ -75,7 +77,7 @@ it('sends no receipt for a message whose channel is switched off', async () => {
 });
 
 it('vibrates for a new order when notifications are refused', async () => {
-  setUp('android');
+  setUpPush('android');
   const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation();
   permit(AuthorizationStatus.DENIED);
   await fetchInBackground();
@@ -87,14 +89,14 @@ it.each([
   ['the app has never been opened', async () => null, false],
   ['time is up', undefined, true],
 ])('finishes the background task when %s', async (_, getItem, timeout) => {
-  setUp('android', getItem);
+  setUpPush('android', getItem);
   await fetchInBackground(timeout);
   expect(fetch).not.toHaveBeenCalled();
   expect(BackgroundFetch.finish).toHaveBeenCalledWith('task');
 });
 
 it.each(['ios', 'android'])('opens the tap that launched the app once, on %s', async os => {
-  const push = setUp(os);
+  const push = setUpPush(os);
   notifee.getInitialNotification.mockResolvedValue({ notification: TAPPED });
   await notifee.onBackgroundEvent.mock.lastCall[0]({
     type: EventType.PRESS,
@@ -108,7 +110,7 @@ it.each(['ios', 'android'])('opens the tap that launched the app once, on %s', a
 });
 
 it("starts Android's foreground service only from the front, and stops it from anywhere", async () => {
-  const push = setUp('android');
+  const push = setUpPush('android');
   moveApp('background');
   await push.keepListening('board');
   expect(notifee.displayNotification).not.toHaveBeenCalled();
@@ -128,7 +130,7 @@ it("starts Android's foreground service only from the front, and stops it from a
 });
 
 it("sends Apple's token once permitted, and never prompts just to get one", async () => {
-  const push = setUp('ios');
+  const push = setUpPush('ios');
   permit(AuthorizationStatus.NOT_DETERMINED);
   await push.register('phone');
   expect(PushNotificationIOS.requestPermissions).not.toHaveBeenCalled();
@@ -141,4 +143,12 @@ it("sends Apple's token once permitted, and never prompts just to get one", asyn
     'https://api.example.com/v1/push/token',
     { body: '{"token":"ab12"}', headers: { 'x-device-id': 'phone' } },
   ]);
+});
+
+it('requests the APNs token again when connectivity returns', async () => {
+  setUpPush('ios');
+  for (const [onConnectivityChange] of connectivity.subscribe.mock.calls)
+    onConnectivityChange(true);
+  await settle();
+  expect(PushNotificationIOS.requestPermissions).toHaveBeenCalledTimes(1);
 });

@@ -25,7 +25,7 @@ export function createPhonePush({
     if (deviceId) await push.catchUp(deviceId);
   });
 
-  // A trader who has refused notifications still feels each order arrive.
+  // Without notification permission the system does not vibrate for a new order, so the app does.
   push.onMessage(async ({ kind }) => {
     if (kind === 'new_order' && (await push.permissionState()) !== 'granted') {
       Vibration.vibrate(BOARD_VIBRATION);
@@ -34,15 +34,19 @@ export function createPhonePush({
 
   if (Platform.OS !== 'ios') return push;
 
-  const shareToken = watchAppleToken(push, async token => {
+  const uploadToken = watchAppleToken(push, async token => {
     const deviceId = await readDeviceId(secureStore);
     if (deviceId) await callApi({ apiUrl, deviceId }, 'PUT /v1/push/token', { body: { token } });
   });
-  onForeground(shareToken);
+  onForeground(uploadToken);
+  // After an offline sign-out, this moves the APNs token away from the previous user's device id.
+  connectivity.subscribe(online => {
+    if (online) uploadToken();
+  });
 
   return {
     ...push,
-    register: deviceId => push.register(deviceId).finally(shareToken),
-    requestPermission: () => push.requestPermission().finally(shareToken),
+    register: deviceId => push.register(deviceId).finally(uploadToken),
+    requestPermission: () => push.requestPermission().finally(uploadToken),
   };
 }
