@@ -19,6 +19,7 @@ async function addMenu(client: ApiClient, sample: SampleTrader) {
         body: { ...dish, sectionId: sections.at(-1)!.id },
       });
   }
+  await client.call('POST /v1/trader/menu/confirm-allergens');
 }
 
 async function addSessions(client: ApiClient, sample: SampleTrader, centre: Point) {
