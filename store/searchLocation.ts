@@ -3,7 +3,7 @@ import type { Place } from '@trundle/shared/api/geocode';
 import { LIMITS } from '@trundle/shared/limits';
 import { personLeft } from './session';
 
-export interface SearchLocation extends Place {
+interface SearchLocation extends Place {
   radiusKm: number;
 }
 

@@ -12,7 +12,7 @@ export interface PushOptions {
   feed?: Feed;
 }
 
-export interface PushClient extends PushService {
+interface PushClient extends PushService {
   /** Collects what is waiting without the stream, for a background fetch. */
   catchUp(deviceId: string): Promise<void>;
   /** Replaces a connection that may have died unnoticed, as after a change of network. */

@@ -9,7 +9,7 @@ export interface SessionRecord extends Point {
   acceptingOrders: boolean;
 }
 
-export interface Circle extends Point {
+interface Circle extends Point {
   radiusKm: number;
 }
 

@@ -21,7 +21,7 @@ const ITEM_KEYS = [
   'revision',
 ];
 
-export const menuItemJson = (item: string) =>
+const buildMenuItemJson = (item: string) =>
   buildJsonObject(item, ITEM_KEYS, {
     groups: jsonList(GROUP, `FROM option_groups og WHERE og.item_id = ${item}.id ORDER BY og.sort`),
   });
@@ -29,13 +29,13 @@ export const menuItemJson = (item: string) =>
 /** Those of the items `ids` that are on this vendor's menu. */
 export const menuItemsJson = (vendorId: string, ids: string) =>
   jsonList(
-    menuItemJson('mi'),
+    buildMenuItemJson('mi'),
     `FROM menu_items mi WHERE mi.id = ANY(${ids}) AND mi.vendor_id = ${vendorId}`,
   );
 
 const SECTION = buildJsonObject('ms', ['id', 'title'], {
   items: jsonList(
-    menuItemJson('mi'),
+    buildMenuItemJson('mi'),
     'FROM menu_items mi WHERE mi.section_id = ms.id ORDER BY mi.sort',
   ),
 });

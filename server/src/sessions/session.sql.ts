@@ -10,7 +10,7 @@ export const sessionJson = (session: string) =>
   });
 
 /** The shared `isListed`, in a form that the indexes serve. */
-export const isListedSql = (session: string, now: string) =>
+const buildListedCondition = (session: string, now: string) =>
   `${session}.cancelled_at IS NULL AND ${session}.ends_at > ${now}
    AND ${session}.ends_at <= ${now} + interval '${LIMITS.daysAhead * 24} hours'`;
 
@@ -19,6 +19,6 @@ export const listedSessionsJson = (vendor: string, now: string) =>
   jsonList(
     sessionJson('listed'),
     `FROM trading_sessions listed
-     WHERE listed.vendor_id = ${vendor}.id AND ${vendor}.active AND ${isListedSql('listed', now)}
+     WHERE listed.vendor_id = ${vendor}.id AND ${vendor}.active AND ${buildListedCondition('listed', now)}
      ORDER BY listed.starts_at, listed.id`,
   );
