@@ -4,7 +4,6 @@ import type { Menu } from '@trundle/shared/api/menu';
 import { FIELDS } from '@trundle/shared/fields';
 import { itemsOf } from '@trundle/shared/menuRules';
 import Banner from '../../../components/Banner';
-import Button from '../../../components/Button';
 import FormField from '../../../components/forms/FormField';
 import Screen from '../../../components/Screen';
 import { useToast } from '../../../components/Toast';
@@ -15,6 +14,7 @@ import { useSaveItem } from '../../../hooks/vendor-mode/useSaveItem';
 import type { StackParams } from '../../../navigation/types';
 import { createEmptyItem, copyItem, toItemDraft } from '../../../utils/vendor-mode/itemDraft';
 import { mergeItemEdits } from '../../../utils/vendor-mode/mergeItemEdits';
+import AddAnotherButton from '../AddAnotherButton';
 import AfterFirstPaint from '../AfterFirstPaint';
 import SaveButton from '../SaveButton';
 import FoodFields from './FoodFields';
@@ -63,15 +63,7 @@ export default function ItemForm({ menu, itemId, sourceItemId, sectionId, onAddA
           failure={limitsError ?? failure}
           submit={submission.submit}
         >
-          {!itemId && (
-            <Button
-              label="Save, add another"
-              look="secondary"
-              inert={submission.busy}
-              onPress={submission.submitAndAddAnother}
-              className="grow"
-            />
-          )}
+          {!itemId && <AddAnotherButton submission={submission} />}
         </SaveButton>
       }
     >

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { OwnSession, SavedPitch } from '@trundle/shared/api/trader';
 import { formatDate, shiftDay } from '@trundle/shared/londonTime';
-import Button from '../../../components/Button';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
@@ -18,6 +17,7 @@ import {
   type SessionDraft,
 } from '../../../utils/vendor-mode/sessionDraft';
 import { formatSessionTotals } from '../../../utils/vendor-mode/sessionTotals';
+import AddAnotherButton from '../AddAnotherButton';
 import FormSwitch from '../FormSwitch';
 import SaveButton from '../SaveButton';
 import CancelSession from './CancelSession';
@@ -64,15 +64,7 @@ export default function SessionForm({ session, pitches, template, onAddAnother }
           failure={failure}
           label={session?.seriesId ? 'Save this week only' : 'Save'}
         >
-          {!session && (
-            <Button
-              label="Save, add another"
-              look="secondary"
-              inert={submission.busy}
-              onPress={submission.submitAndAddAnother}
-              className="grow"
-            />
-          )}
+          {!session && <AddAnotherButton submission={submission} />}
         </SaveButton>
       }
     >
