@@ -44,10 +44,10 @@ const payFor =
     );
 
     if (result === 'wallet_closed' || result === 'wallet_failed') {
-      const problem = NOT_CHARGED[result];
+      const errorMessage = NOT_CHARGED[result];
       return (await dispatch(settle(key)))
-        ? dispatch(giveUp(problem))
-        : dispatch(paymentFailed(problem));
+        ? dispatch(giveUp(errorMessage))
+        : dispatch(paymentFailed(errorMessage));
     }
     if (result === 'sent') {
       const { data } = await send({ dispatch, extra }, 'POST /v1/orders/:id/confirm', {

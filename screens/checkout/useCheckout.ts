@@ -49,10 +49,10 @@ export function useCheckout(basket: Basket, profile?: Profile) {
     });
   }
 
-  async function placeOrder(answers: CheckoutAnswers) {
+  async function placeOrder(formValues: CheckoutAnswers) {
     const { readyAt } = readyTime;
     if (!readyAt) return;
-    const purchase = purchaseOf(basket, { ...answers, readyAt }, delivery.place.position);
+    const purchase = purchaseOf(basket, { ...formValues, readyAt }, delivery.place.position);
     const validPayer = await payer.getPayer(purchase.customerName);
     if (!validPayer) return;
     Keyboard.dismiss();

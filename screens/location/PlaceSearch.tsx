@@ -13,7 +13,7 @@ import { useLazyGeocodeQuery } from '../../store/geocodeApi';
 import { namesakesOffered } from '../../store/namesakes';
 import { placeChosen } from '../../store/searchLocation';
 
-function getNotFoundAdvice(query: string | undefined, canLocate: boolean) {
+function getNotFoundHint(query: string | undefined, canLocate: boolean) {
   if (!FIELDS.postcode(query).value) return 'Check the spelling, or try a postcode.';
   const alternative = canLocate ? 'Try the town, or use your location.' : 'Try the town instead.';
   return `That postcode may be new, or in Northern Ireland. ${alternative}`;
@@ -30,9 +30,9 @@ export default function PlaceSearch({ autoFocus, onChosen }: Props) {
   const form = useForm({ defaultValues: { q: '' } });
   const [geocode, { originalArgs }] = useLazyGeocodeQuery();
 
-  function choosePlace(place: Place, namesakes: Place[] = []) {
+  function choosePlace(place: Place, otherMatches: Place[] = []) {
     dispatch(placeChosen(place));
-    dispatch(namesakesOffered(namesakes));
+    dispatch(namesakesOffered(otherMatches));
     onChosen?.();
   }
 
@@ -41,7 +41,7 @@ export default function PlaceSearch({ autoFocus, onChosen }: Props) {
     const found = await geocode({ query }).unwrap();
     choosePlace(found, found.others);
   });
-  const advice = getNotFoundAdvice(originalArgs?.query.q, !position.denied);
+  const notFoundHint = getNotFoundHint(originalArgs?.query.q, !position.denied);
 
   return (
     <View className="gap-3">
@@ -62,7 +62,7 @@ export default function PlaceSearch({ autoFocus, onChosen }: Props) {
         <Banner
           tone="chilli"
           title={failure.message}
-          detail={failure.code === 'not_found' ? advice : undefined}
+          detail={failure.code === 'not_found' ? notFoundHint : undefined}
         />
       )}
       <Button label="Find food" busy={busy} onPress={submit} />

@@ -18,8 +18,8 @@ export function getNextStep(order: Order): { label: string; step: TicketStep } {
     return { label, step: { to: 'accepted', allergySeen: hasUnreadAllergy } };
   }
   if (hasUnreadAllergy) return { label: "I've read the allergy", step: 'allergy-seen' };
-  const to = order.status === 'accepted' ? handoverStatus(order.fulfilment) : 'completed';
-  return { label: STATUS_LABELS[to], step: { to } };
+  const nextStatus = order.status === 'accepted' ? handoverStatus(order.fulfilment) : 'completed';
+  return { label: STATUS_LABELS[nextStatus], step: { to: nextStatus } };
 }
 
 /**

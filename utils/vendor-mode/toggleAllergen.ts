@@ -30,22 +30,24 @@ function addAllergen(
   { level, allergen, kind }: AllergenCheckbox,
 ): AllergenInfo {
   const code = kind ?? allergen;
-  const rest = {
+  const remainingInfo = {
     contains: omitCodes(info.contains, [code]),
     mayContain: omitCodes(info.mayContain, [code]),
     none: false,
   };
   const hasNamedKind = kindsOf(allergen).some(each => info[level].includes(each));
-  return { ...rest, [level]: [...omitCodes(rest[level], hasNamedKind ? [] : [allergen]), code] };
+  const keptCodes = hasNamedKind
+    ? remainingInfo[level]
+    : omitCodes(remainingInfo[level], [allergen]);
+  return { ...remainingInfo, [level]: [...keptCodes, code] };
 }
 
 /** Removing the last `kind` restores the generic `allergen` code. */
 function removeAllergen(info: AllergenInfo, checkbox: AllergenCheckbox): AllergenInfo {
   const { level, allergen, kind } = checkbox;
-  const rest = { ...info, [level]: omitCodes(info[level], listCodes(checkbox)) };
-  return kind && !isChecked(rest, { level, allergen })
-    ? { ...rest, [level]: [...rest[level], allergen] }
-    : rest;
+  const remainingInfo = { ...info, [level]: omitCodes(info[level], listCodes(checkbox)) };
+  if (!kind || isChecked(remainingInfo, { level, allergen })) return remainingInfo;
+  return { ...remainingInfo, [level]: [...remainingInfo[level], allergen] };
 }
 
 export const toggleAllergen = (info: AllergenInfo, checkbox: AllergenCheckbox) =>

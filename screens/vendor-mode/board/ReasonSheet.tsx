@@ -26,8 +26,11 @@ export default function ReasonSheet({ order, onClose }: { order: Order; onClose(
   const verb = isNew ? 'Reject' : 'Cancel';
   const form = useForm({ defaultValues: { reason: '' } });
   const submission = useSubmit(form, async ({ reason }) => {
-    const to = isNew ? 'rejected' : 'cancelled';
-    await submitStep({ id: order.id, step: { to, reason: clean(FIELDS.reason, reason) } }).unwrap();
+    const nextStatus = isNew ? 'rejected' : 'cancelled';
+    await submitStep({
+      id: order.id,
+      step: { to: nextStatus, reason: clean(FIELDS.reason, reason) },
+    }).unwrap();
     onClose();
   });
 

@@ -118,9 +118,11 @@ test('a muted vendor sends no alert', async ({ backend, openPhone }) => {
   await enableAlerts(customer);
   const phone = await openPhone({ near: POSTCODE, as: customer });
   await openFavourites(phone);
-  const mute = phone.page.waitForResponse(response => response.request().method() === 'PUT');
+  const muteResponse = phone.page.waitForResponse(
+    response => response.request().method() === 'PUT',
+  );
   await phone.tap('Mute alerts for Taco Trike');
-  await mute;
+  await muteResponse;
 
   // The muted session starts first, so the server has checked it when the other alert arrives.
   await startSession(mutedTrader);

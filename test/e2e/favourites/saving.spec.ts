@@ -50,8 +50,9 @@ test('a save over the limit shows the 409 message', async ({ backend, openPhone 
   const distantTrader = await addTrader(backend, { name: 'Distant Van', northKm: 40 });
   await cloneVendor(backend, distantTrader, LIMITS.favourites - 1);
   const customer = await addFollower(backend);
-  const followAll = 'INSERT INTO favourites (user_id, vendor_id) SELECT $1, id FROM vendors';
-  await query(backend.databaseUrl, followAll, [customer.profile.id]);
+  const insertFavouritesSql =
+    'INSERT INTO favourites (user_id, vendor_id) SELECT $1, id FROM vendors';
+  await query(backend.databaseUrl, insertFavouritesSql, [customer.profile.id]);
   await addTrader(backend, { name: 'Taco Trike' });
   const phone = await openPhone({ near: POSTCODE, as: customer });
 
@@ -121,9 +122,9 @@ test("a guest's heart keeps a favourite that the account has", async ({ backend,
   const phone = await openPhone({ near: POSTCODE });
   await getEmptyHeart(phone).click();
 
-  const write = phone.page.waitForResponse(FAVOURITE_URL);
+  const saveResponse = phone.page.waitForResponse(FAVOURITE_URL);
   await completeSignIn(phone, backend, customer.profile.email);
-  await write;
+  await saveResponse;
   expect(await listFavouriteNames(customer)).toEqual(['Taco Trike']);
 });
 
