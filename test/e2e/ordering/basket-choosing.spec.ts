@@ -9,6 +9,7 @@ import {
   viewBasket,
 } from '../steps/menu';
 import { buildOptionGroup, setUpMenu, updateStock } from '../steps/menuSetup';
+import { abortRequests } from '../steps/network';
 import { expect, test } from '../support/journey';
 
 test('The Vendor screen shows who the vendor is and how they trade', async ({
@@ -33,7 +34,7 @@ test('The Vendor screen shows who the vendor is and how they trade', async ({
 test('A menu that failed to load can be retried', async ({ backend, openPhone }) => {
   await setUpTrader(await backend.client().signIn());
   const phone = await openPhone({ near: 'M1 1AE' });
-  await phone.page.route('**/menu', route => route.abort());
+  await abortRequests(phone, '**/menu');
   await phone.tap(/^Taco Trike/);
   await expect(phone.role('heading', "We couldn't load this menu")).toBeVisible();
 

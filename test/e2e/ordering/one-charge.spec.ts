@@ -1,4 +1,3 @@
-import type { Route } from '@playwright/test';
 import { LIMITS } from '@trundle/shared/limits';
 import { TEST_CARDS } from '../../stand-ins/switch';
 import type { Backend } from '../../support/backend';
@@ -12,6 +11,7 @@ import {
   payWithCard,
   waitForTracking,
 } from '../steps/checkout';
+import { dropNextResponse } from '../steps/network';
 import { setUpCheckout } from '../steps/orderSetup';
 import { getOnlyOrder, type Trader } from '../steps/traderApi';
 import { expect, test } from '../support/journey';
@@ -22,12 +22,6 @@ const URLS = {
   card: '**/payments/*/confirm',
   confirmation: '**/v1/orders/*/confirm',
 };
-
-/** Forwards the request, then fails it without delivering the response. */
-async function dropResponse(route: Route) {
-  await route.fetch();
-  await route.abort();
-}
 
 async function expectOneOrderAndCharge(backend: Backend, trader: Trader, phone: Phone) {
   const publicRef = await waitForTracking(phone);
@@ -49,7 +43,7 @@ for (const [requestName, url] of Object.entries(URLS)) {
     openPhone,
   }) => {
     const { trader, phone } = await setUpCheckout({ backend, openPhone });
-    await phone.page.route(url, dropResponse, { times: 1 });
+    await dropNextResponse(phone, url);
     await enterCard(phone);
     await getPayButton(phone).evaluate((button: HTMLElement) => {
       for (let tapCount = 0; tapCount < 3; tapCount++) button.click();

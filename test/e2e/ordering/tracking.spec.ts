@@ -2,6 +2,7 @@ import { LIMITS } from '@trundle/shared/limits';
 import { formatTime } from '@trundle/shared/londonTime';
 import { addMinutes } from 'date-fns/addMinutes';
 import { chooseDelivery, payWithCard, waitForTracking } from '../steps/checkout';
+import { abortRequests } from '../steps/network';
 import { setUpCheckout, setUpTracking, type Fixtures } from '../steps/orderSetup';
 import { waitForStoredText } from '../steps/storage';
 import { advanceOrder, getOnlyOrder, moveSession } from '../steps/traderApi';
@@ -10,7 +11,7 @@ import { expect, test } from '../support/journey';
 /** Reopens tracking with the push stream blocked and the page's clock under the test's control. */
 async function setUpTrackingWithoutPush(fixtures: Fixtures) {
   const { trader, phone, order } = await setUpTracking(fixtures);
-  await phone.page.route('**/v1/push/**', route => route.abort());
+  await abortRequests(phone, '**/v1/push/**');
   await phone.page.clock.install();
   await phone.restart();
   await Promise.all([
@@ -114,7 +115,7 @@ test('Polling stops when tracking is closed', async ({ backend, openPhone }) => 
 test('The reference is available offline after a restart', async ({ backend, openPhone }) => {
   const { phone, order } = await setUpTracking({ backend, openPhone });
   await waitForStoredText(phone, order.id);
-  await phone.page.route(`${backend.url}/**`, route => route.abort());
+  await abortRequests(phone, `${backend.url}/**`);
   await phone.restart();
   await phone.tab('Orders');
   await phone.tap(new RegExp(order.publicRef));

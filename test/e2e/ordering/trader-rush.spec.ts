@@ -1,6 +1,7 @@
 import { orderRequest, placeOrder } from '../../support/customer';
 import { NONE } from '../../support/trader';
 import { getVendorCard } from '../steps/discover';
+import { abortRequests } from '../steps/network';
 import type { Fixtures } from '../steps/orderSetup';
 import { fetchPublicItem, saveForm, setUpVendorMode, tapTicketButton } from '../steps/trader';
 import { getMenuItem } from '../steps/traderApi';
@@ -83,7 +84,7 @@ test('a sold-out switch is reverted with a message when its request fails', asyn
 }) => {
   const { phone } = await setUpRushControls({ backend, openPhone });
   const soldOutSwitch = phone.role('switch', 'Burrito sold out');
-  await phone.page.route('**/stock', route => route.abort());
+  await abortRequests(phone, '**/stock');
   await soldOutSwitch.click();
 
   await expect(phone.text(/^Burrito is still on sale/)).toBeVisible();

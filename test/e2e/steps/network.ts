@@ -25,3 +25,15 @@ export async function restartOffline(phone: Phone) {
   await phone.restart();
   return reconnect;
 }
+
+/** The next request matching `urlPattern` reaches the server, but its response is lost. */
+export function dropNextResponse(phone: Phone, urlPattern: string) {
+  return phone.page.route(
+    urlPattern,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+}

@@ -62,18 +62,6 @@ export const getTicket = (phone: Phone, { publicRef }: OrderReference) =>
 export const tapTicketButton = (phone: Phone, { publicRef }: OrderReference, label: string) =>
   phone.tap(`${label}, ${publicRef}`);
 
-/** The next request matching `urlPattern` reaches the server, but its response is lost. */
-export function dropNextResponse(phone: Phone, urlPattern: string) {
-  return phone.page.route(
-    urlPattern,
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
-}
-
 /** Returns the dishes that the server shows to customers, in menu order. */
 export async function fetchPublicItems({ client, vendor }: Trader) {
   const menu = await client.call('GET /v1/vendors/:id/menu', { id: vendor.id });

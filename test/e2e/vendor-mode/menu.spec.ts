@@ -1,7 +1,7 @@
 import { contains } from '../../support/trader';
+import { dropNextResponse } from '../steps/network';
 import {
   declareAllergens,
-  dropNextResponse,
   fetchPublicItem,
   fetchPublicItems,
   saveForm,

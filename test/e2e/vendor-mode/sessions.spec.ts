@@ -2,14 +2,9 @@ import { formatTime, londonDay, londonInstant, shiftDay, toIso } from '@trundle/
 import { placeOrder } from '../../support/customer';
 import { query } from '../../support/database';
 import { listCharges } from '../steps/checkout';
+import { dropNextResponse } from '../steps/network';
 import type { Fixtures } from '../steps/orderSetup';
-import {
-  addPitch,
-  dropNextResponse,
-  pickDateTime,
-  saveForm,
-  setUpVendorMode,
-} from '../steps/trader';
+import { addPitch, pickDateTime, saveForm, setUpVendorMode } from '../steps/trader';
 import { advanceOrder, type Trader } from '../steps/traderApi';
 import { expect, test } from '../support/journey';
 
