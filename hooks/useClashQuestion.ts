@@ -3,7 +3,7 @@ import type { OrderLine } from '@trundle/shared/api/orders';
 import { useConfirm } from '../components/Confirm';
 import { selectMyAllergens } from '../store/myAllergens';
 import { allergenPhrase } from '../utils/allergenPhrase';
-import { lineName } from '../utils/lineName';
+import { formatLineName } from '../utils/formatLineName';
 import { useAppSelector } from './useStore';
 
 /** Resolves with whether a line may go in the basket, asking about any clash that it did not have `before`. */
@@ -15,7 +15,7 @@ export function useClashQuestion() {
     if (!listsAny(addedAllergens(before?.allergens ?? UNDECLARED, clashes))) return true;
     return confirm({
       title: `This ${allergenPhrase(clashes)}`,
-      message: `${lineName(line)} has something on your allergen list. Add it only if it's for someone else.`,
+      message: `${formatLineName(line)} has something on your allergen list. Add it only if it's for someone else.`,
       confirmLabel: 'Add anyway',
       cancelLabel: "Don't add it",
       danger: true,

@@ -9,6 +9,7 @@ import type { LineChange, SeenLine } from './api/checkout';
 import type { MenuItem } from './api/menu';
 import type { Order, OrderLine } from './api/orders';
 import { searchKey } from './discovery';
+import { hasSameNames, pickLineNames } from './lineNames';
 import { isItemOnSale, isOptionOnSale, optionsOf, unmetGroups } from './menuRules';
 
 /** The one place where a choice becomes names, a price and allergens: for sheet, basket and order alike. */
@@ -40,16 +41,16 @@ function blockedBy(item: MenuItem, optionIds: readonly string[]) {
 
 /**
  * Compares the lines that a customer saw with today's items. `lines` is what can be bought now, and
- * `changes` says, by position in `seen`, how that differs.
+ * `changes` says, by index in `seen`, how that differs.
  */
 export function refreshLines(items: readonly MenuItem[], seen: readonly SeenLine[]) {
   const lines: OrderLine[] = [];
   const changes: LineChange[] = [];
   const portionsTaken = new Map<string, number>();
 
-  for (const [lineIndex, old] of seen.entries()) {
-    const item = items.find(each => each.id === old.itemId);
-    const blocked = item && blockedBy(item, old.optionIds);
+  for (const [lineIndex, seenLine] of seen.entries()) {
+    const item = items.find(each => each.id === seenLine.itemId);
+    const blocked = item && blockedBy(item, seenLine.optionIds);
     if (!item || blocked) {
       changes.push({ kind: blocked ?? 'off_menu', lineIndex });
       continue;
@@ -58,8 +59,8 @@ export function refreshLines(items: readonly MenuItem[], seen: readonly SeenLine
     const taken = portionsTaken.get(item.id) ?? 0;
     const line = buildLine(
       item,
-      old.optionIds,
-      Math.min(old.qty, (item.portionsLeft ?? Infinity) - taken),
+      seenLine.optionIds,
+      Math.min(seenLine.qty, (item.portionsLeft ?? Infinity) - taken),
     );
     if (line.qty === 0) {
       changes.push({ kind: 'sold_out', lineIndex });
@@ -68,13 +69,21 @@ export function refreshLines(items: readonly MenuItem[], seen: readonly SeenLine
     portionsTaken.set(item.id, taken + line.qty);
     lines.push(line);
 
-    if (line.qty !== old.qty)
-      changes.push({ kind: 'portions', lineIndex, was: old.qty, now: line.qty });
-    if (line.unitPence !== old.unitPence) {
-      changes.push({ kind: 'price', lineIndex, was: old.unitPence, now: line.unitPence });
+    if (!hasSameNames(seenLine, line)) {
+      changes.push({
+        kind: 'name',
+        lineIndex,
+        was: pickLineNames(seenLine),
+        now: pickLineNames(line),
+      });
     }
-    if (!sameAllergens(line.allergens, old.allergens)) {
-      changes.push({ kind: 'allergens', lineIndex, was: old.allergens, now: line.allergens });
+    if (line.qty !== seenLine.qty)
+      changes.push({ kind: 'portions', lineIndex, was: seenLine.qty, now: line.qty });
+    if (line.unitPence !== seenLine.unitPence) {
+      changes.push({ kind: 'price', lineIndex, was: seenLine.unitPence, now: line.unitPence });
+    }
+    if (!sameAllergens(line.allergens, seenLine.allergens)) {
+      changes.push({ kind: 'allergens', lineIndex, was: seenLine.allergens, now: line.allergens });
     }
   }
   return { lines, changes };

@@ -4,6 +4,7 @@ import type { IsoTime } from '@trundle/shared/api/common';
 import type { MenuItem } from '@trundle/shared/api/menu';
 import type { OrderLine } from '@trundle/shared/api/orders';
 import type { TradingSession, Vendor } from '@trundle/shared/api/vendors';
+import { hasSameNames } from '@trundle/shared/lineNames';
 import { londonDay } from '@trundle/shared/londonTime';
 import { lineKey, refreshLines } from '@trundle/shared/orderLines';
 import { pitchOf, samePitch } from '@trundle/shared/trading';
@@ -31,26 +32,27 @@ export interface Offer {
 
 const subjectOf = (change: BasketChange) => ('line' in change ? lineKey(change.line) : change.kind);
 
-function isBackAsSeen(change: BasketChange) {
+function isChangeReverted(change: BasketChange) {
+  if (change.kind === 'name') return hasSameNames(change.was, change.now);
   if (change.kind === 'allergens') return sameAllergens(change.was, change.now);
   if (change.kind === 'pitch') return samePitch(change.was, change.now);
   if (change.kind === 'day') return londonDay(change.was) === londonDay(change.now);
   return 'now' in change && change.was === change.now;
 }
 
-/** A thing that changes twice shows once: what the customer last accepted, beside what holds now. */
-function withChange(waiting: BasketChange[], change: BasketChange): BasketChange[] {
-  const lineHasGone = !('was' in change);
-  const overtaken = waiting.filter(
-    each => subjectOf(each) === subjectOf(change) && (lineHasGone || each.kind === change.kind),
+/** Adds `change` to `pendingChanges`. It replaces an earlier change to the same value, keeping its `was`. */
+function mergeChange(pendingChanges: BasketChange[], change: BasketChange): BasketChange[] {
+  const isLineRemoved = !('was' in change);
+  const supersededChanges = pendingChanges.filter(
+    each => subjectOf(each) === subjectOf(change) && (isLineRemoved || each.kind === change.kind),
   );
-  const [first] = overtaken;
-  const whole =
-    first && 'now' in first && 'now' in change
-      ? ({ ...change, was: first.was } as BasketChange)
+  const [earliestChange] = supersededChanges;
+  const mergedChange =
+    earliestChange && 'now' in earliestChange && 'now' in change
+      ? ({ ...change, was: earliestChange.was } as BasketChange)
       : change;
-  const others = waiting.filter(each => !overtaken.includes(each));
-  return isBackAsSeen(whole) ? others : [...others, whole];
+  const otherChanges = pendingChanges.filter(each => !supersededChanges.includes(each));
+  return isChangeReverted(mergedChange) ? otherChanges : [...otherChanges, mergedChange];
 }
 
 /** The basket as it can be bought today, with every difference added to its changes. */
@@ -69,7 +71,7 @@ export function checkBasket(basket: Basket, { vendor, sessions, items }: Offer):
   if (basket.vendor.deliveryEnabled && vendor.deliveryEnabled)
     found.push({ kind: 'fee', was: basket.vendor.deliveryFeePence, now: vendor.deliveryFeePence });
 
-  return { vendor, session, lines, changes: found.reduce(withChange, basket.changes) };
+  return { vendor, session, lines, changes: found.reduce(mergeChange, basket.changes) };
 }
 
 export const isChangeToLine = (change: BasketChange, key: string) =>

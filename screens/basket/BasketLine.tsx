@@ -11,7 +11,7 @@ import Stepper from '../../components/Stepper';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { lineEdited } from '../../store/basket';
 import { selectMyAllergens } from '../../store/myAllergens';
-import { lineName } from '../../utils/lineName';
+import { formatLineName } from '../../utils/formatLineName';
 
 interface Props {
   line: OrderLine;
@@ -24,7 +24,7 @@ interface Props {
 export default function BasketLine({ line, maxQuantity, onEdit, onRemove }: Props) {
   const dispatch = useAppDispatch();
   const avoided = useAppSelector(selectMyAllergens);
-  const name = lineName(line);
+  const name = formatLineName(line);
   return (
     <View role="group" aria-label={name}>
       <LineSummary line={line} avoided={avoided}>

@@ -26,7 +26,7 @@ function declaredIn({ allergy: { declared, allergens, details, consent } }: Chec
 }
 
 /** The order exactly as it stands on the screen, from answers that the form has validated. */
-export function purchaseOf(
+export function buildPurchase(
   { vendor, session, lines }: Basket,
   answers: CheckoutAnswers & { readyAt: IsoTime },
   position?: Point,
@@ -36,7 +36,7 @@ export function purchaseOf(
   return {
     sessionId: session.id,
     pitch: pitchOf(session),
-    lines: lines.map(({ itemName, optionNames, ...seen }) => seen),
+    lines,
     fulfilment,
     address: fulfilment === 'delivery' ? cleanAddress(answers.address, position) : undefined,
     readyAt,

@@ -7,7 +7,7 @@ import { useSubmit } from '../../hooks/useSubmit';
 import type { Basket } from '../../store/basketRules';
 import type { CheckoutAnswers } from '../../store/checkoutDraft';
 import { pay, type Purchase } from '../../store/pay';
-import { describeClashes, purchaseOf } from './purchase';
+import { buildPurchase, describeClashes } from './purchase';
 import { useAnswers } from './useAnswers';
 import { useDelivery } from './useDelivery';
 import { usePayer } from './usePayer';
@@ -52,7 +52,7 @@ export function useCheckout(basket: Basket, profile?: Profile) {
   async function placeOrder(formValues: CheckoutAnswers) {
     const { readyAt } = readyTime;
     if (!readyAt) return;
-    const purchase = purchaseOf(basket, { ...formValues, readyAt }, delivery.place.position);
+    const purchase = buildPurchase(basket, { ...formValues, readyAt }, delivery.place.position);
     const validPayer = await payer.getPayer(purchase.customerName);
     if (!validPayer) return;
     Keyboard.dismiss();

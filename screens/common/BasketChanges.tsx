@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { changesAcknowledged, lineRemoved, selectBasket } from '../../store/basket';
 import { listNewlyClashingLines } from '../../store/basketRules';
 import { selectMyAllergens } from '../../store/myAllergens';
-import { lineName } from '../../utils/lineName';
+import { formatLineName } from '../../utils/formatLineName';
 
 interface Props {
   title?: string;
@@ -28,7 +28,7 @@ export default function BasketChanges({ title = 'Something has changed since you
       {clashingLines.map(line => (
         <Button
           key={lineKey(line)}
-          label={`Remove ${lineName(line)} from basket`}
+          label={`Remove ${formatLineName(line)} from basket`}
           onPress={() => dispatch(lineRemoved(lineKey(line)))}
         />
       ))}

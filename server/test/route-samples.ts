@@ -31,7 +31,7 @@ export async function routeSamples(server: TestServer) {
   const { email } = customer.profile;
   const position = { lat: pitch.lat, lng: pitch.lng };
   const address = { line1: '9 Private Mews', town: 'Manchester', postcode: 'M1 1AE', position };
-  const { itemName, optionNames, ...line } = buildLine(taco, [optionId], 1);
+  const line = buildLine(taco, [optionId], 1);
   const request = orderRequest(stall, {
     email,
     address,

@@ -4,12 +4,16 @@ import type { AddressInput } from './geocode';
 import type { DeclaredAllergy, Fulfilment, Order, OrderLine } from './orders';
 import type { Pitch } from './vendors';
 
-/** A choice, with the price and allergens that the customer saw. */
-export type SeenLine = Omit<OrderLine, 'itemName' | 'optionNames'>;
+/** A choice, with the names, price and allergens that the customer saw. */
+export type SeenLine = OrderLine;
+
+/** `optionIds` and `optionNames` are parallel arrays. */
+export type LineNames = Pick<OrderLine, 'itemName' | 'optionIds' | 'optionNames'>;
 
 export type LineChange = { lineIndex: number } & (
   | { kind: 'off_menu' | 'sold_out' | 'option_sold_out' | 'invalid_options' }
   | { kind: 'price' | 'portions'; was: number; now: number }
+  | { kind: 'name'; was: LineNames; now: LineNames }
   | { kind: 'allergens'; was: AllergenInfo; now: AllergenInfo }
 );
 

@@ -221,6 +221,11 @@ describe('a change by the trader', () => {
       stall => stall.editItem({ allergens: contains('eggs') }),
       { was: contains('milk'), now: contains('eggs') },
     ],
+    [
+      'name',
+      stall => stall.editItem({ name: 'Pork taco' }),
+      { was: { itemName: 'Taco' }, now: { itemName: 'Pork taco' } },
+    ],
     ['sold_out', stall => stall.stock({ soldOut: true }), {}],
     ['option_sold_out', sellOutGuacamole, {}],
     [

@@ -72,6 +72,18 @@ export const IdList = (size: Size) =>
     }),
   );
 
+/** Normalises and validates each entry of a string array with `rule`. */
+export const TextList = (rule: FieldRule<string>, size: Size) =>
+  applyDecorators(
+    sized(size, { type: String }),
+    cleanAndCheck(input => {
+      if (!Array.isArray(input)) return { error: 'This must be a list' };
+      const results = input.map(entry => rule(entry));
+      const failure = results.find(result => result.error !== undefined);
+      return failure ?? { value: results.map(result => result.value) };
+    }),
+  );
+
 const NOT_OFFERED = 'Choose from those offered';
 
 export const OneOf = (values: readonly string[]) =>

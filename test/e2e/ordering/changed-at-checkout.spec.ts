@@ -33,6 +33,11 @@ const CHANGES: { name: string; applyChange(trader: Trader): Promise<unknown>; ex
       expected: /Was£8\.50Now£9\.25/,
     },
     {
+      name: 'dish name',
+      applyChange: trader => updateMenuItem(trader, 'Burrito', { name: 'Pork wrap' }),
+      expected: /WasBurritoNowPork wrap/,
+    },
+    {
       name: 'delivery fee',
       applyChange: trader => updateVendor(trader, { deliveryEnabled: true, deliveryFeePence: 300 }),
       expected: /Was£2\.50Now£3\.00/,

@@ -17,6 +17,7 @@ import {
   OneOf,
   Optional,
   Rule,
+  TextList,
 } from '../../common/dto';
 import { AddressDto } from '../../geocode/dto/address.dto';
 import { AllergenInfoDto } from '../../menus/dto/allergen-info.dto';
@@ -34,7 +35,9 @@ class SeenPitchDto extends PointDto implements Pitch {
 
 class SeenLineDto implements SeenLine {
   @Id() itemId: string;
+  @Rule(FIELDS.name) itemName: string;
   @IdList({ max: MOST_OPTIONS }) optionIds: string[];
+  @TextList(FIELDS.name, { max: MOST_OPTIONS }) optionNames: string[];
   @Rule(seenAmount) unitPence: number;
   @Rule(FIELDS.quantity) qty: number;
   @Nested(() => AllergenInfoDto) allergens: AllergenInfoDto;

@@ -1,5 +1,5 @@
-import type { OrderLine } from '@trundle/shared/api/orders';
+import type { LineNames } from '@trundle/shared/api/checkout';
 
 /** `Taco with Guacamole, Satay`: enough to tell two lines of one dish apart. */
-export const lineName = ({ itemName, optionNames }: OrderLine) =>
+export const formatLineName = ({ itemName, optionNames }: LineNames) =>
   optionNames.length > 0 ? `${itemName} with ${optionNames.join(', ')}` : itemName;
