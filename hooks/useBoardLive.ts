@@ -1,4 +1,6 @@
-import { isOpen } from '@trundle/shared/trading';
+import { subMinutes } from 'date-fns/subMinutes';
+import { LIMITS } from '@trundle/shared/limits';
+import { isOpen, type Hours } from '@trundle/shared/trading';
 import { selectSignedIn } from '../store/session';
 import { useBoardQuery } from '../store/vendor-mode/boardApi';
 import { useOwnSessionsInfiniteQuery } from '../store/vendor-mode/scheduleApi';
@@ -8,7 +10,15 @@ import { useProfile } from './useProfile';
 import { useAppSelector } from './useStore';
 import { useLanes } from './vendor-mode/useLanes';
 
-/** Whether this person is a trader who is open or has orders in hand. Undefined until known. */
+// Android starts a foreground service only while the app is in the foreground, so listening must
+// begin before the session does: the phone may be locked by `startsAt`.
+const isOpenOrStartingSoon = (session: Hours, now: number) =>
+  isOpen({ ...session, startsAt: subMinutes(session.startsAt, LIMITS.prepMinutes) }, now);
+
+/**
+ * Whether the user is a trader who is open, opens within `LIMITS.prepMinutes`, or has live orders
+ * for today. Undefined until known.
+ */
 export function useBoardLive(): boolean | undefined {
   const signedIn = useAppSelector(selectSignedIn);
   const profile = useProfile();
@@ -20,5 +30,8 @@ export function useBoardLive(): boolean | undefined {
   const now = useNow();
 
   if (!signedIn || profile?.vendorId === null) return false;
-  return board && (countInHand(lanes) > 0 || sessions?.some(session => isOpen(session, now)));
+  return (
+    board &&
+    (countInHand(lanes) > 0 || sessions?.some(session => isOpenOrStartingSoon(session, now)))
+  );
 }

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useBoardLive } from '../../hooks/useBoardLive';
 import BoardButton from './BoardButton';
 
-/** Gives a trader who is open, or has live orders, one tap to the board after launching the app. */
+/** Gives a trader whose board is live one tap to it after launching the app. */
 export default function BoardShortcut() {
   const isBoardLive = useBoardLive();
   if (!isBoardLive) return null;
