@@ -23,7 +23,7 @@ export interface Delay {
   readyAt: IsoTime;
 }
 
-/** Live orders by ready time, with those cancelled by anyone but the vendor until they are dismissed. */
+/** Live orders by ready time, with the cancelled orders that await dismissal (`needsDismissal`). */
 export type Board = OrderList & Timed;
 
 /** Repeating a step that has already happened answers with the order as it stands. */

@@ -1,7 +1,6 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { Order } from '@trundle/shared/api/orders';
-import { LIMITS } from '@trundle/shared/limits';
-import { londonDay, toMs } from '@trundle/shared/londonTime';
+import { isOnLaterDay } from '@trundle/shared/boardRules';
+import { toMs } from '@trundle/shared/londonTime';
 import { awaitsAllergyCheck, isLive } from '@trundle/shared/orderStatus';
 
 export const LANES = ['new', 'preparing', 'ready', 'later'] as const;
@@ -10,14 +9,9 @@ export type Lane = (typeof LANES)[number];
 
 export type Lanes = Record<Lane | 'cancelled', Order[]>;
 
-/** A session that starts just after midnight may need cooking for tonight. */
-const isOnLaterDay = ({ session }: Order, now: number) =>
-  differenceInMinutes(session.startsAt, now) > LIMITS.prepMinutes &&
-  londonDay(session.startsAt) > londonDay(now);
-
-/** Null for an order that the trader has finished with. */
-function laneOf(order: Order, now: number): keyof Lanes | null {
-  if (order.status === 'cancelled' && order.cancelCause !== 'vendor') return 'cancelled';
+/** Returns null for a completed or rejected order. */
+function getLane(order: Order, now: number): keyof Lanes | null {
+  if (order.status === 'cancelled') return 'cancelled';
   if (!isLive(order.status)) return null;
   if (order.status === 'placed' || awaitsAllergyCheck(order)) return 'new';
   if (order.status !== 'accepted') return 'ready';
@@ -28,7 +22,7 @@ function laneOf(order: Order, now: number): keyof Lanes | null {
 export function sortIntoLanes(orders: readonly Order[], now: number): Lanes {
   const lanes: Lanes = { cancelled: [], new: [], preparing: [], ready: [], later: [] };
   for (const order of [...orders].sort((a, b) => toMs(a.readyAt) - toMs(b.readyAt))) {
-    const lane = laneOf(order, now);
+    const lane = getLane(order, now);
     if (lane) lanes[lane].push(order);
   }
   return lanes;

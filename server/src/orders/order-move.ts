@@ -1,4 +1,5 @@
 import type { CancelCause } from '@trundle/shared/api/orders';
+import { needsDismissal } from '@trundle/shared/boardRules';
 import { LIMITS } from '@trundle/shared/limits';
 import { toIso } from '@trundle/shared/londonTime';
 import {
@@ -58,11 +59,12 @@ function onDying(order: OrderRecord, money = order.money): OrderPatch {
 export function patchFor(order: OrderRecord, { to, by, ...given }: Move): OrderPatch {
   const now = toIso(Date.now());
   const moneyMoves = moneyGoal(to) !== moneyGoal(order.status);
+  const awaitsDismissal = !!given.cancelCause && needsDismissal(order, given.cancelCause, now);
   return {
     ...given,
     status: to,
     timeline: [...order.timeline, { status: to, at: now }],
-    onBoard: isLive(to) || by !== 'vendor',
+    onBoard: isLive(to) || awaitsDismissal,
     expiresAt: null,
     holdUntil: null,
     ...(moneyMoves && { moneyCheckAt: moneyJobDeadline(), moneyTries: 0 }),

@@ -3,8 +3,8 @@ import { buildLine } from '@trundle/shared/orderLines';
 import { placeOrder } from '../../support/customer';
 import { query } from '../../support/database';
 import { listCharges } from '../steps/checkout';
+import { abortRequests, dropNextResponse } from '../steps/network';
 import {
-  dropNextResponse,
   getTicket,
   HOURS_IN_TWO_DAYS,
   setUpBoard,
@@ -164,6 +164,21 @@ test('a cancelled order stays on the board until it is dismissed', async ({
   await expect(ticket).toBeHidden();
 });
 
+test("an order cancelled on the trader's other phone stays on the board", async ({
+  backend,
+  openPhone,
+}) => {
+  const { trader, phone, order, ticket } = await setUpBoard({ backend, openPhone });
+  await tapTicketButton(phone, order, 'Accept');
+  await expect(phone.role('tab', 'Preparing, 1')).toBeVisible();
+  await trader.client.call('POST /v1/trader/orders/:id/status', {
+    id: order.id,
+    body: { to: 'cancelled', reason: 'The gas ran out' },
+  });
+
+  await expect(ticket).toContainText("Cancelled: don't make it");
+});
+
 test('accepting after the deadline leaves the order cancelled', async ({ backend, openPhone }) => {
   const { phone, order, ticket } = await setUpBoard({ backend, openPhone });
   await phone.page.route('**/v1/trader/orders/*/status', async route => {
@@ -182,7 +197,7 @@ test('a tap repeated after a lost response changes the status once', async ({
 }) => {
   const { phone, order, ticket, fetchOrder } = await setUpBoard({ backend, openPhone });
   await expect(ticket).toBeVisible();
-  await phone.page.route('**/v1/trader/board', route => route.abort());
+  await abortRequests(phone, '**/v1/trader/board');
   await dropNextResponse(phone, '**/v1/trader/orders/*/status');
   await tapTicketButton(phone, order, 'Accept');
   await expect(ticket.getByRole('alert')).toBeVisible();

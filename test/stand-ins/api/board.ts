@@ -10,8 +10,7 @@ const ticket = (call: Caller & { id: string }) =>
   saleIn(salesAt(call.world, ownStall(call)), call.id);
 
 const isOnBoard = ({ order, dismissed }: Sale) =>
-  isLive(order.status) ||
-  (order.status === 'cancelled' && order.cancelCause !== 'vendor' && !dismissed);
+  isLive(order.status) || (order.status === 'cancelled' && !dismissed);
 
 export const board: Handlers<BoardRoutes> = {
   'GET /v1/trader/board'(call) {

@@ -1,4 +1,5 @@
 import type { CancelCause } from '@trundle/shared/api/orders';
+import { needsDismissal } from '@trundle/shared/boardRules';
 import type { PushKind } from '@trundle/shared/api/push';
 import { LIMITS } from '@trundle/shared/limits';
 import { toIso, toMs, type Instant } from '@trundle/shared/londonTime';
@@ -99,7 +100,12 @@ export async function move(
 }
 
 export const cancelAll = (world: World, sales: Sale[], cause: CancelCause) =>
-  Promise.all(live(sales).map(sale => move(world, sale, 'cancelled', 'system', cause)));
+  Promise.all(
+    live(sales).map(sale => {
+      sale.dismissed = !needsDismissal(sale.order, cause, Date.now());
+      return move(world, sale, 'cancelled', 'system', cause);
+    }),
+  );
 
 export function askFirst(sales: Sale[], confirmed?: boolean) {
   const liveOrders = live(sales).length;
