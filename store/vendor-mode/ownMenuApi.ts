@@ -20,6 +20,10 @@ const cacheMenu = (value: Menu) =>
 
 const selectOwnMenu = readApi.endpoints.ownMenu.select();
 
+/** Refetches the menu without subscribing, so it needs no mounted component. */
+export const refetchOwnMenu = () =>
+  readApi.endpoints.ownMenu.initiate(undefined, { subscribe: false, forceRefetch: true });
+
 const findPart = (item: MenuItem, id: string) =>
   [item, ...optionsOf(item)].find(part => part.id === id);
 

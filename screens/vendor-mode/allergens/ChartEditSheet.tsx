@@ -1,10 +1,12 @@
 import type { ChartRow } from '@trundle/shared/allergenChart';
+import { addedAllergens } from '@trundle/shared/allergens';
 import type { MenuItem } from '@trundle/shared/api/menu';
 import { optionsOf } from '@trundle/shared/menuRules';
 import { useConfirm } from '../../../components/Confirm';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useTryMutation } from '../../../hooks/vendor-mode/useTryMutation';
 import { useSyncedForm } from '../../../hooks/vendor-mode/useSyncedForm';
+import { useUpdateMatchingOptions } from '../../../hooks/vendor-mode/useUpdateMatchingOptions';
 import { useEditItemMutation } from '../../../store/vendor-mode/ownMenuApi';
 import { mergeFoodEdits } from '../../../utils/vendor-mode/mergeItemEdits';
 import { buildAllergenEdit } from '../../../utils/vendor-mode/buildAllergenEdit';
@@ -21,6 +23,7 @@ export default function ChartEditSheet({ item, row, onClose }: Props) {
   const [editItem] = useEditItemMutation();
   const confirm = useConfirm();
   const tryMutation = useTryMutation();
+  const updateMatchingOptions = useUpdateMatchingOptions();
   const latest = [item, ...optionsOf(item)].find(part => part.id === row.id);
   const form = useSyncedForm(
     { allergens: row.allergens },
@@ -30,8 +33,22 @@ export default function ChartEditSheet({ item, row, onClose }: Props) {
   const allergens = form.watch('allergens');
   const { isDirty } = form.formState;
 
-  const saveAllergens = () => editItem(buildAllergenEdit(item, row.id, allergens));
-  const submission = useSubmit(form, () => saveAllergens().unwrap().then(onClose));
+  async function saveAllergens() {
+    const result = await editItem(buildAllergenEdit(item, row.id, allergens));
+    const option = optionsOf(item).find(each => each.id === row.id);
+    if (result.data && option) {
+      const addition = { name: option.name, allergens: addedAllergens(row.allergens, allergens) };
+      // Not awaited: this option is saved, so the sheet closes while the dialog is open.
+      updateMatchingOptions(result.data, [addition]);
+    }
+    return result;
+  }
+
+  const submission = useSubmit(form, async () => {
+    const { error } = await saveAllergens();
+    if (error) throw error;
+    onClose();
+  });
 
   async function closeSheet() {
     onClose();
