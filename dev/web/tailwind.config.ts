@@ -4,6 +4,16 @@ import appConfig from '../../tailwind.config';
 export default {
   ...appConfig,
   content: [...appConfig.content, './dev/web/**/*.tsx'],
-  // Without this, Tailwind sets about 50 CSS variables on every element, which slows style recalculation.
-  experimental: { optimizeUniversalDefaults: true },
+  // These unused plugins would each set CSS variables on every element, which slows style recalculation.
+  corePlugins: {
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    touchAction: false,
+  },
 } satisfies Config;

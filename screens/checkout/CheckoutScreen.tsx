@@ -6,6 +6,7 @@ import Notice from '../../components/Notice';
 import ChangeList from '../../components/orders/ChangeList';
 import Screen from '../../components/Screen';
 import Spinner from '../../components/Spinner';
+import { useHasPainted } from '../../components/useValueAfterPaint';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { useProfileQuery } from '../../store/accountApi';
@@ -17,20 +18,25 @@ import CheckoutForm from './CheckoutForm';
 export default function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>) {
   const dispatch = useAppDispatch();
   const basket = useAppSelector(selectBasket);
-  const problem = useAppSelector(selectPaymentProblem);
+  const paymentError = useAppSelector(selectPaymentProblem);
   const profile = useProfileQuery(undefined, { skip: !useAppSelector(selectSignedIn) });
-  // The bank's page opens from this screen, so it stays until the payment has been sent.
+  const hasPainted = useHasPainted();
+  // The 3-D Secure view is rendered by this screen, so it must stay mounted while the stage is 'paying'.
   usePreventRemove(useAppSelector(selectPaymentStage) === 'paying', () => {});
-  useEffect(() => () => void dispatch(outcomeSeen()), [dispatch]);
+  useEffect(() => {
+    return () => {
+      dispatch(outcomeSeen());
+    };
+  }, [dispatch]);
 
-  function chooseAgain() {
+  function returnToMenu() {
     dispatch(changesAcknowledged());
     if (basket)
       navigation.replace('Vendor', { vendorId: basket.vendor.id, sessionId: basket.session.id });
     else navigation.popTo('Tabs', { screen: 'Discover' });
   }
 
-  if (profile.isLoading)
+  if (profile.isLoading || !hasPainted)
     return (
       <Screen title="Checkout">
         <Spinner />
@@ -40,12 +46,12 @@ export default function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>) 
     return <CheckoutForm key={basket.session.id} basket={basket} profile={profile.currentData} />;
   return (
     <Screen title="Checkout">
-      {!!problem && <Banner tone="chilli" title={problem} />}
+      {!!paymentError && <Banner tone="chilli" title={paymentError} />}
       {!!basket?.changes.length && <ChangeList changes={basket.changes} />}
       <Notice
         icon={ShoppingBasket}
         title="Your basket is empty"
-        action={{ label: 'Choose something else', onPress: chooseAgain }}
+        action={{ label: 'Choose something else', onPress: returnToMenu }}
       />
     </Screen>
   );
