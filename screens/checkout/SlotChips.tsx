@@ -1,6 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
-import { formatTime } from '@trundle/shared/londonTime';
 import Chip from '../../components/Chip';
 import SlotChip from './SlotChip';
 import type { ReadyTime } from './useReadyTime';
