@@ -1,4 +1,5 @@
 import type { OrderRequest } from '@trundle/shared/api/checkout';
+import { itemsOf } from '@trundle/shared/menuRules';
 import { placeOrder } from '../../support/customer';
 import { setUpTrader } from '../../support/trader';
 import { expect } from '../support/journey';
@@ -65,7 +66,7 @@ export const tapTicketButton = (phone: Phone, { publicRef }: OrderReference, lab
 /** Returns the dishes that the server shows to customers, in menu order. */
 export async function fetchPublicItems({ client, vendor }: Trader) {
   const menu = await client.call('GET /v1/vendors/:id/menu', { id: vendor.id });
-  return menu.sections.flatMap(section => section.items);
+  return itemsOf(menu);
 }
 
 export async function fetchPublicItem(trader: Trader, name: string) {
