@@ -8,7 +8,8 @@ const PASSING_CODE =
   /^(E(CONN|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH|NETUNREACH)|08|40|53|55|57)/;
 
 // The driver gives these no code.
-const PASSING_MESSAGE = /^(Connection terminated|timeout exceeded when|Client .* not queryable)/;
+const PASSING_MESSAGE =
+  /^(Connection terminated|timeout exceeded when|Query read timeout|Client .* not queryable)/;
 
 /** Whether the same request could succeed once the database is back or less busy. */
 export const isDatabaseUnavailable = (error: unknown) =>

@@ -1,21 +1,18 @@
 import { Global, Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { Settings } from '../settings/settings';
+import { buildDataSourceOptions, runMigrations } from './data-source';
 import { Database } from './database.service';
-import { openDataSource } from './open-data-source';
 
 @Global()
 @Module({
   imports: [
     TypeOrmModule.forRootAsync({
       inject: [Settings],
-      useFactory: ({ databaseUrl, poolSize }: Settings) => ({
-        type: 'postgres',
-        url: databaseUrl,
-        poolSize,
-        toRetry: () => false,
-      }),
-      dataSourceFactory: openDataSource,
+      useFactory: async (settings: Settings) => {
+        await runMigrations(settings.databaseUrl);
+        return { ...buildDataSourceOptions(settings), toRetry: () => false };
+      },
     }),
   ],
   providers: [Database],

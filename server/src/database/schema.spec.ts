@@ -2,7 +2,8 @@ import type { Pool } from 'pg';
 import { DataSource } from 'typeorm';
 import { expect, onTestFinished, test } from 'vitest';
 import { createScratchDatabase } from '../../../test/support/database';
-import { openDataSource } from './open-data-source';
+import { buildDataSourceOptions, runMigrations } from './data-source';
+import { MIGRATIONS } from './migrations';
 
 const COLUMNS = `
   SELECT attname AS name, format_type(atttypid, NULL) AS type, NOT attnotnull AS nullable
@@ -12,7 +13,9 @@ const TABLES = "SELECT tablename FROM pg_tables WHERE schemaname = 'public'";
 
 async function migrated(): Promise<DataSource> {
   const { url, drop } = await createScratchDatabase();
-  const dataSource = await openDataSource({ type: 'postgres', url });
+  await runMigrations(url);
+  const options = buildDataSourceOptions({ databaseUrl: url, poolSize: 2, queryTimeoutMs: 60_000 });
+  const dataSource = await new DataSource({ ...options, migrations: MIGRATIONS }).initialize();
   onTestFinished(async () => void (await dataSource.destroy().then(drop)));
   return dataSource;
 }

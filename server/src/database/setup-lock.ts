@@ -1,12 +1,16 @@
-import type { DataSource } from 'typeorm';
+import pg from 'pg';
 
-/** Makes servers that start together take turns at changing the schema. */
-export async function withSetupLock<T>(dataSource: DataSource, work: () => Promise<T>): Promise<T> {
-  const holder = dataSource.createQueryRunner();
+/**
+ * Serialises schema changes across servers that start together. The lock has a connection of its
+ * own with no query timeout, because it waits for as long as another server's migration runs.
+ */
+export async function withSetupLock<T>(databaseUrl: string, work: () => Promise<T>): Promise<T> {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
   try {
-    await holder.query("SELECT pg_advisory_lock(hashtext('trundle setup'))");
+    await client.query("SELECT pg_advisory_lock(hashtext('trundle setup'))");
     return await work();
   } finally {
-    await holder.query('SELECT pg_advisory_unlock_all()').finally(() => holder.release());
+    await client.end();
   }
 }

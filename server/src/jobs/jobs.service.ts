@@ -5,8 +5,8 @@ import {
   type OnModuleDestroy,
   type OnApplicationShutdown,
 } from '@nestjs/common';
+import type { PoolConfig } from 'pg';
 import PgBoss from 'pg-boss';
-import { DataSource } from 'typeorm';
 import { describeError } from '../common/describe-error';
 import type { Tx } from '../database/database.service';
 import { withSetupLock } from '../database/setup-lock';
@@ -27,17 +27,15 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy, OnApplicat
   private readonly workers = new Map<string, Repeater>();
   private readonly repeaters: Repeater[] = [];
 
-  constructor(
-    settings: Settings,
-    private readonly dataSource: DataSource,
-  ) {
-    this.boss = new PgBoss({
+  constructor(private readonly settings: Settings) {
+    const poolConfig = {
       connectionString: settings.databaseUrl,
       application_name: 'trundle jobs',
       max: 2,
-      schedule: false,
-      maintenanceIntervalSeconds: 5,
-    });
+      connectionTimeoutMillis: settings.queryTimeoutMs,
+      query_timeout: settings.queryTimeoutMs,
+    } satisfies PoolConfig;
+    this.boss = new PgBoss({ ...poolConfig, schedule: false, maintenanceIntervalSeconds: 5 });
     this.boss.on('error', error => this.logger.error(describeError(error)));
   }
 
@@ -77,7 +75,7 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy, OnApplicat
   }
 
   async onApplicationBootstrap() {
-    await withSetupLock(this.dataSource, async () => {
+    await withSetupLock(this.settings.databaseUrl, async () => {
       await this.boss.start();
       for (const name of this.workers.keys()) await this.boss.createQueue(name);
     });

@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { DATA_DIR } from '../data-dir';
 import { isAddressRange, isLoopback, isPrivateDatabase, withDatabaseUser } from './addresses';
 import { Environment, type Variables } from './environment';
@@ -39,6 +40,7 @@ function readDatabase(env: Environment) {
       isPrivateDatabase,
     ),
     poolSize: env.whole('DATABASE_POOL_SIZE', 16, 2, 500),
+    queryTimeoutMs: env.whole('DATABASE_TIMEOUT_SECONDS', 20, 1, 600) * millisecondsInSecond,
   };
 }
 

@@ -2,6 +2,7 @@
 export abstract class Settings {
   databaseUrl: string;
   poolSize: number;
+  queryTimeoutMs: number;
   host: string;
   port: number;
   publicUrl: string;
