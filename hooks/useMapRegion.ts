@@ -1,5 +1,10 @@
 import { useMemo, useState } from 'react';
-import { distanceKm, type Point } from '@trundle/shared/distance';
+import {
+  distanceKm,
+  getKmPerDegreeLng,
+  KM_PER_DEGREE_LAT,
+  type Point,
+} from '@trundle/shared/distance';
 import type { MapRegion } from '../services/types';
 
 const MIN_RADIUS_KM = 1;
@@ -23,8 +28,8 @@ function fitRegion({ lat, lng }: Point, radiusKm: number, { width, height }: Map
   return {
     lat,
     lng,
-    latSpan: (height * kmPerPoint) / distanceKm({ lat, lng }, { lat: lat + 1, lng }),
-    lngSpan: (width * kmPerPoint) / distanceKm({ lat, lng }, { lat, lng: lng + 1 }),
+    latSpan: (height * kmPerPoint) / KM_PER_DEGREE_LAT,
+    lngSpan: (width * kmPerPoint) / getKmPerDegreeLng(lat),
   };
 }
 

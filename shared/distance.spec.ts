@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { distanceKm, formatDistance } from './distance';
+import { distanceKm, formatDistance, getKmPerDegreeLng, KM_PER_DEGREE_LAT } from './distance';
 
 const degrees = (max: number) => fc.double({ min: -max, max, noNaN: true });
 const point = fc.record({ lat: degrees(90), lng: degrees(180) });
@@ -23,6 +23,17 @@ it('is zero in place, equal both ways, and never shortened by a detour', () => {
     }),
     { seed: 5, numRuns: 500 },
   );
+});
+
+it('converts a degree of latitude to kilometres', () => {
+  expect(KM_PER_DEGREE_LAT).toBeCloseTo(111.195, 3);
+});
+
+it.each([
+  { lat: 0, expectedKm: 111.195 },
+  { lat: 60, expectedKm: 55.598 },
+])('converts a degree of longitude at latitude $lat to kilometres', ({ lat, expectedKm }) => {
+  expect(getKmPerDegreeLng(lat)).toBeCloseTo(expectedKm, 3);
 });
 
 it('shows one decimal place', () => {

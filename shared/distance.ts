@@ -7,6 +7,10 @@ export const EARTH_RADIUS_KM = 6371.0088;
 
 const radians = (degrees: number) => (degrees * Math.PI) / 180;
 
+export const KM_PER_DEGREE_LAT = EARTH_RADIUS_KM * radians(1);
+
+export const getKmPerDegreeLng = (lat: number) => KM_PER_DEGREE_LAT * Math.cos(radians(lat));
+
 /** Haversine distance. */
 export function distanceKm(from: Point, to: Point): number {
   const half =

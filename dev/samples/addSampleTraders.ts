@@ -1,13 +1,13 @@
-import { distanceKm, type Point } from '@trundle/shared/distance';
+import { getKmPerDegreeLng, KM_PER_DEGREE_LAT, type Point } from '@trundle/shared/distance';
 import { londonDay, shiftDay } from '@trundle/shared/londonTime';
 import type { ApiClient } from '../../test/support/api-client';
 import type { Backend } from '../../test/support/backend';
 import { addSession, vendorInput } from '../../test/support/trader';
 import { SAMPLE_TRADERS, type SampleTrader } from './sampleTraders';
 
-const offset = ({ lat, lng }: Point, north: number, east: number): Point => ({
-  lat: lat + north / distanceKm({ lat, lng }, { lat: lat + 1, lng }),
-  lng: lng + east / distanceKm({ lat, lng }, { lat, lng: lng + 1 }),
+const offsetPoint = ({ lat, lng }: Point, northKm: number, eastKm: number): Point => ({
+  lat: lat + northKm / KM_PER_DEGREE_LAT,
+  lng: lng + eastKm / getKmPerDegreeLng(lat),
 });
 
 async function addMenu(client: ApiClient, sample: SampleTrader) {
@@ -25,7 +25,7 @@ async function addMenu(client: ApiClient, sample: SampleTrader) {
 async function addSessions(client: ApiClient, sample: SampleTrader, centre: Point) {
   for (const [index, [placeLabel, away]] of Object.entries(sample.pitches).entries()) {
     const { id } = await client.call('POST /v1/trader/pitches', {
-      body: { placeLabel, position: offset(centre, ...away) },
+      body: { placeLabel, position: offsetPoint(centre, ...away) },
     });
     const opens = sample.opensIn - (new Date().getMinutes() % 15);
     if (index === 0) await addSession(client, id, opens, opens + 300);

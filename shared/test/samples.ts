@@ -1,6 +1,7 @@
 import type { AllergenCode, AllergenInfo } from '../allergens';
 import type { MenuItem, MenuOption } from '../api/menu';
 import type { TradingSession, Vendor } from '../api/vendors';
+import { KM_PER_DEGREE_LAT } from '../distance';
 
 export const NONE: AllergenInfo = { contains: [], mayContain: [], none: true };
 
@@ -66,4 +67,7 @@ export const SESSION: TradingSession = {
   acceptingOrders: true,
 };
 
-export const kmNorth = (km: number) => ({ lat: SESSION.lat + km / 111.195, lng: SESSION.lng });
+export const kmNorth = (km: number) => ({
+  lat: SESSION.lat + km / KM_PER_DEGREE_LAT,
+  lng: SESSION.lng,
+});

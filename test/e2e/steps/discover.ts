@@ -1,5 +1,5 @@
 import type { VendorInput } from '@trundle/shared/api/trader';
-import { distanceKm } from '@trundle/shared/distance';
+import { KM_PER_DEGREE_LAT } from '@trundle/shared/distance';
 import type { Backend } from '../../support/backend';
 import { query } from '../../support/database';
 import { setUpTrader } from '../../support/trader';
@@ -20,8 +20,7 @@ interface TraderOptions extends Partial<VendorInput> {
 
 export async function getPointNorth(backend: Backend, northKm: number) {
   const { lat, lng } = await backend.client().call('GET /v1/geocode', { query: { q: POSTCODE } });
-  const kmPerDegree = distanceKm({ lat, lng }, { lat: lat + 1, lng });
-  return { lat: lat + northKm / kmPerDegree, lng };
+  return { lat: lat + northKm / KM_PER_DEGREE_LAT, lng };
 }
 
 /** Creates a trader through the API. The default is Taco Trike, open now at POSTCODE. */
