@@ -2,7 +2,7 @@ import type { KeyValueStore, Services } from './types';
 
 const KEY = 'credentials.v1';
 
-interface Secrets {
+export interface Secrets {
   deviceId: string;
   token: string | null;
 }

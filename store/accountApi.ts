@@ -1,4 +1,5 @@
 import type { Profile, ProfileEdit, SignInRequest } from '@trundle/shared/api/account';
+import { enqueueRevocation, isTokenRevoked } from '../services/pendingRevocations';
 import { api, forgetPerson, route, send, type Extra } from './api';
 import { signedIn } from './session';
 
@@ -26,9 +27,13 @@ const accountApi = profileApi.injectEndpoints({
       invalidatesTags: ['Orders'],
     }),
     signOut: build.mutation<null, void>({
-      // With no signal the token cannot be revoked, but its only copy is destroyed all the same.
+      // The device is signed out whether or not the request succeeds.
       async queryFn(_, context) {
-        await send(context, 'POST /v1/auth/sign-out');
+        const { services, credentials } = context.extra as Extra;
+        const secrets = credentials.current();
+        const result = await send(context, 'POST /v1/auth/sign-out');
+        if (!isTokenRevoked(result))
+          await enqueueRevocation(services.secureStore, secrets).catch(services.reportCrash);
         await forgetPerson(context, 'signed_out');
         return { data: null };
       },

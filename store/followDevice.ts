@@ -1,5 +1,6 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { AppState } from 'react-native';
+import { sendPendingRevocations } from '../services/pendingRevocations';
 import { api } from './api';
 import { onlineChanged, selectOnline } from './connection';
 import type { Thunk } from './slices';
@@ -18,11 +19,13 @@ export const followDevice =
         if (online === selectOnline(getState())) return;
         dispatch(onlineChanged(online));
         dispatch(online ? onOnline() : onOffline());
+        if (online) sendPendingRevocations(services).catch(services.reportCrash);
       });
       const stopPushes = services.push.onMessage(({ target }) =>
         dispatch(api.util.invalidateTags([STALE_AFTER_PUSH[target.screen]])),
       );
       services.push.register(credentials.current().deviceId).catch(services.reportCrash);
+      sendPendingRevocations(services).catch(services.reportCrash);
 
       return () => {
         appState.remove();

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { MESSAGES } from '@trundle/shared/messages';
 import { loadCredentials } from '../../services/credentials';
 import type { FakeDevice } from '../../test/screens/fakeDevice';
 import { advanceTime, fillFields, openTab, pressButton } from '../../test/screens/interactions';
-import { api, createDevice, renderApp } from '../../test/screens/renderApp';
+import { api, createDevice, disconnectNetwork, renderApp } from '../../test/screens/renderApp';
 
 async function readToken(device: FakeDevice) {
   const credentials = await loadCredentials(device.services);
@@ -44,4 +44,44 @@ it.each([
   await advanceTime(15_000);
   await screen.findByText('Try again');
   expect(await readToken(device)).toBe(device.client.token);
+});
+
+describe('signing out while offline', () => {
+  const readPendingRevocations = ({ services }: FakeDevice) =>
+    services.secureStore.getItem('pendingRevocations.v1');
+
+  const waitForEmptyQueue = (device: FakeDevice) =>
+    waitFor(async () => expect(await readPendingRevocations(device)).toBeNull());
+
+  async function signOutOffline() {
+    const device = await createDevice({ signedInAs: 'customer' });
+    await renderApp(device);
+    await openTab('Account');
+    const reconnectNetwork = disconnectNetwork(device);
+    await pressButton('Sign out');
+    await pressButton('Yes, sign out');
+    await screen.findByRole('button', { name: /^Sign in/ });
+    return { device, reconnectNetwork };
+  }
+
+  it('removes the token from the credentials', async () => {
+    const { device } = await signOutOffline();
+    expect(await readToken(device)).toBeNull();
+  });
+
+  it('revokes the token on reconnection', async () => {
+    const { device, reconnectNetwork } = await signOutOffline();
+    reconnectNetwork();
+    await waitForEmptyQueue(device);
+    await expect(device.client.call('GET /v1/profile')).rejects.toMatchObject({ status: 401 });
+  });
+
+  it('revokes the token at the next launch', async () => {
+    const { device, reconnectNetwork } = await signOutOffline();
+    screen.unmount();
+    reconnectNetwork();
+    await renderApp(device);
+    await waitForEmptyQueue(device);
+    await expect(device.client.call('GET /v1/profile')).rejects.toMatchObject({ status: 401 });
+  });
 });
