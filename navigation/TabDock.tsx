@@ -22,7 +22,10 @@ const ICONS = {
   Account: UserRound,
 };
 
-/** The tab bar, floating over the page. */
+/**
+ * The tab bar, floating over the page. Each tab's width follows its label, whose scale is capped so
+ * that all four fit in 320 points. At the largest text sizes iOS enlarges a label on a long press.
+ */
 export default function TabDock({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
@@ -40,7 +43,7 @@ export default function TabDock({ state, descriptors, navigation, insets }: Bott
           const selected = index === state.index;
           const count = descriptors[key]?.options.tabBarBadge;
           const tone = selected ? 'white' : 'muted';
-          const open = () => {
+          const openTab = () => {
             navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
             navigation.navigate(name);
           };
@@ -50,8 +53,13 @@ export default function TabDock({ state, descriptors, navigation, insets }: Bott
               role="tab"
               aria-selected={selected}
               aria-label={count ? `${name}, ${count}` : name}
-              onPress={open}
-              className={clsx('flex-1 items-center rounded-full py-1.5', selected && 'bg-bottle')}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={name}
+              onPress={openTab}
+              className={clsx(
+                'shrink grow items-center rounded-full py-1.5',
+                selected && 'bg-bottle',
+              )}
             >
               <Icon as={ICONS[name as keyof TabParams]} size={22} tone={tone} />
               <Text variant="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
