@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import type { PushMessage, PushTarget } from '@trundle/shared/api/push';
 import type { Point } from '@trundle/shared/distance';
 
@@ -102,6 +102,8 @@ export interface ThreeDSecureViewProps {
   returnUrl: string;
   /** The bank's page has arrived at `returnUrl`. Only the server can say how it ended. */
   onReturn(): void;
+  /** Rendered over the view when the bank's page fails to load. */
+  renderError(retry: () => void): ReactElement;
 }
 
 /** Everything that the app needs from the device. The entry point builds it and hands it to App. */

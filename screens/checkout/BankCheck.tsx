@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../../components/Button';
 import Text from '../../components/Text';
 import { useServices } from '../../hooks/useServices';
+import BankPageError from './BankPageError';
 import type { BankVisit } from './usePayer';
 
 const TITLE = 'Confirm with your bank';
@@ -34,7 +35,12 @@ export default function BankCheck({ url, returnUrl, end }: BankVisit) {
               onPress={cancel}
             />
           </View>
-          <ThreeDSecureView url={url} returnUrl={returnUrl} onReturn={() => end(true)} />
+          <ThreeDSecureView
+            url={url}
+            returnUrl={returnUrl}
+            onReturn={() => end(true)}
+            renderError={retry => <BankPageError onRetry={retry} />}
+          />
         </View>
       </KeyboardAvoidingView>
     </Modal>

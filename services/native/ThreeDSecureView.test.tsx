@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import ThreeDSecureView from './ThreeDSecureView';
 
@@ -9,7 +9,12 @@ it("follows the bank's pages and app link, and reports the return once", () => {
   const onReturn = jest.fn();
   jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('Not installed'));
   render(
-    <ThreeDSecureView url="https://bank.example.com" returnUrl={returnUrl} onReturn={onReturn} />,
+    <ThreeDSecureView
+      url="https://bank.example.com"
+      returnUrl={returnUrl}
+      onReturn={onReturn}
+      renderError={jest.fn()}
+    />,
   );
   const { onShouldStartLoadWithRequest: mayLoad, onNavigationStateChange } = screen.root.props;
 
@@ -21,4 +26,22 @@ it("follows the bank's pages and app link, and reports the return once", () => {
   expect(mayLoad({ url: `${returnUrl}?status=failed` })).toBe(false);
   onNavigationStateChange({ url: returnUrl });
   expect(onReturn).toHaveBeenCalledTimes(1);
+});
+
+it('remounts the web view on a retry after a load error', () => {
+  const renderError = jest.fn();
+  render(
+    <ThreeDSecureView
+      url="https://bank.example.com"
+      returnUrl="https://api.example.com/v1/payments/return"
+      onReturn={jest.fn()}
+      renderError={renderError}
+    />,
+  );
+  const failedWebView = screen.root;
+  failedWebView.props.renderError();
+  const [retry] = renderError.mock.lastCall;
+
+  act(retry);
+  expect(screen.root).not.toBe(failedWebView);
 });
