@@ -4,9 +4,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TINTS, type StatusTone } from '../theme/colours';
+import { BannerMaxFontScaleContext } from './BannerMaxFontScaleContext';
 import Button, { type Action } from './Button';
 import Icon from './Icon';
 import Text from './Text';
@@ -38,6 +39,7 @@ export default function Banner({
   action,
   children,
 }: Props) {
+  const maxFontScale = useContext(BannerMaxFontScaleContext);
   const urgent = tone === 'chilli' || tone === 'amber';
   useAnnouncement(urgent ? `${title}. ${detail ?? ''}` : undefined);
   return (
@@ -47,11 +49,11 @@ export default function Banner({
     >
       <Icon as={icon} tone={tone} />
       <View className="flex-1 gap-1">
-        <Text variant="label" tone={tone}>
+        <Text variant="label" tone={tone} maxFontSizeMultiplier={maxFontScale}>
           {title}
         </Text>
         {!!detail && (
-          <Text variant="small" tone="body">
+          <Text variant="small" tone="body" maxFontSizeMultiplier={maxFontScale}>
             {detail}
           </Text>
         )}

@@ -1,5 +1,6 @@
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import FooterNotice from '../../components/FooterNotice';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectOnline } from '../../store/connection';
@@ -8,7 +9,6 @@ import OfflineBanner from '../common/OfflineBanner';
 import PaymentCheckBanner from '../common/PaymentCheckBanner';
 import type { CheckoutBlocker } from './checkoutBlocker';
 import PayButton from './PayButton';
-import PayNotice from './PayNotice';
 import type { CheckoutState } from './useCheckout';
 
 const PAYING_LABEL = 'Taking your payment';
@@ -47,7 +47,7 @@ export default function PayBar({ checkout, blocker, onBlockerPress }: Props) {
   const banner = renderBanner();
   return (
     <>
-      {banner && <PayNotice>{banner}</PayNotice>}
+      {banner && <FooterNotice>{banner}</FooterNotice>}
       {renderButton()}
     </>
   );
