@@ -20,10 +20,12 @@ export function usePostcodePlace(typed: string, saved?: Placed | null) {
   const own = [located, saved].find(each => each && each.postcode === postcode);
   const position = own ? { lat: own.lat, lng: own.lng } : undefined;
   const point: Point | undefined = currentData ?? position;
+  const lookupError = postcode && !isFetching ? error : undefined;
   return {
     point,
-    checking: isFetching,
-    unknown: !!postcode && !isFetching && error?.code === 'not_found',
+    isChecking: isFetching,
+    hasLookupFailed: !!lookupError && lookupError.code !== 'not_found',
+    unknown: lookupError?.code === 'not_found',
     position,
     onPosition: (found: Point) => postcode && setLocated({ ...found, postcode }),
   };

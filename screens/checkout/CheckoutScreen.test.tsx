@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { MESSAGES } from '@trundle/shared/messages';
-import { fillFields, openTab, pressButton } from '../../test/screens/interactions';
+import { fillFields, openTab, pressButton, pressControl } from '../../test/screens/interactions';
 import {
   api,
   createDevice,
@@ -9,6 +9,7 @@ import {
   trader,
 } from '../../test/screens/renderApp';
 import { balanceOf, TEST_CARDS } from '../../test/stand-ins/switch';
+import { vendorInput } from '../../test/support/trader';
 
 const PAY_LABEL = 'Pay £8.50';
 
@@ -33,6 +34,11 @@ async function openCheckout({ hasGooglePay = false } = {}) {
 async function payByCard(cardNumber: string) {
   await fillFields({ 'Card number': cardNumber, 'Expiry date': '1230', 'Security code': '123' });
   await pressButton(PAY_LABEL);
+}
+
+async function enterDeliveryPostcode() {
+  await pressControl('radio', 'Delivery');
+  await fillFields({ Postcode: 'M1 1AE' });
 }
 
 it('holds the total on a card', async () => {
@@ -65,6 +71,38 @@ it('disables the Pay button while offline', async () => {
   await screen.findByRole('button', { name: PAY_LABEL, disabled: false });
   disconnectNetwork(device);
   expect(screen.getByRole('button', { name: PAY_LABEL })).toBeDisabled();
+});
+
+it('explains the disabled Pay button while the slots are loading', async () => {
+  api.delay('GET /v1/sessions/:id/slots');
+  await openCheckout();
+  expect(screen.getByText('Finding the earliest time…')).toBeOnTheScreen();
+});
+
+it('marks the times as unchecked after the slots request fails', async () => {
+  api.fail('GET /v1/sessions/:id/slots');
+  await openCheckout();
+  expect(await screen.findByText(/^We couldn't check which times are full/)).toBeOnTheScreen();
+});
+
+describe('the delivery postcode lookup', () => {
+  beforeEach(async () => {
+    const body = vendorInput({ deliveryEnabled: true });
+    await trader.client.call('PUT /v1/trader/vendor', { body });
+    await openCheckout();
+  });
+
+  it('shows that it is pending', async () => {
+    api.delay('GET /v1/geocode');
+    await enterDeliveryPostcode();
+    expect(await screen.findByText('Checking your postcode…')).toBeOnTheScreen();
+  });
+
+  it('shows that it has failed', async () => {
+    api.fail('GET /v1/geocode');
+    await enterDeliveryPostcode();
+    expect(await screen.findByText(/^We couldn't check your postcode/)).toBeOnTheScreen();
+  });
 });
 
 it('shows the new price after a 409', async () => {

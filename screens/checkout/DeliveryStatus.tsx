@@ -1,5 +1,6 @@
 import Bike from 'lucide-react-native/icons/bike';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { distanceKm, formatDistance } from '@trundle/shared/distance';
 import { formatPence } from '@trundle/shared/money';
 import Banner from '../../components/Banner';
@@ -28,6 +29,14 @@ export default function DeliveryStatus({
 
   const fee = vendor.deliveryFeePence > 0 ? formatPence(vendor.deliveryFeePence) : 'free';
   if (!place.point) {
+    if (place.isChecking) return <Fact icon={Bike}>Checking your postcode…</Fact>;
+    if (place.hasLookupFailed) {
+      return (
+        <Fact icon={CloudAlert} tone="amber">
+          We couldn't check your postcode. We'll check it when you pay.
+        </Fact>
+      );
+    }
     return (
       <Fact icon={Bike}>
         Delivery is {fee}, up to {formatDistance(vendor.deliveryRadiusKm)} from {session.placeLabel}

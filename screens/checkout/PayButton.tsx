@@ -19,6 +19,7 @@ export default function PayButton({ checkout }: { checkout: CheckoutState }) {
 
   const summaryParts = [];
   if (readyAt) summaryParts.push(describeDue({ fulfilment: delivery.fulfilment, readyAt }, now));
+  else summaryParts.push('Finding the earliest time…');
   // Google's button cannot show an amount.
   if (usesGooglePay) summaryParts.push(total);
   if (totals.deliveryFeePence > 0)

@@ -1,3 +1,4 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useState } from 'react';
 import type { IsoTime } from '@trundle/shared/api/common';
 import type { Fulfilment } from '@trundle/shared/api/orders';
@@ -5,6 +6,7 @@ import { formatTime } from '@trundle/shared/londonTime';
 import { MESSAGES } from '@trundle/shared/messages';
 import Banner from '../../components/Banner';
 import { formatDayInSentence } from '../../components/orders/orderPhrases';
+import Fact from '../../components/Fact';
 import Section from '../../components/Section';
 import { useServices } from '../../hooks/useServices';
 import { nearestFreeSlot } from './readyTimes';
@@ -52,6 +54,11 @@ export default function ReadyTimeSection({ readyTime, fulfilment }: Props) {
         />
       )}
       <SlotChips readyTime={readyTime} onOpenPicker={() => setIsPickerOpen(true)} />
+      {readyTime.hasLookupFailed && (
+        <Fact icon={CloudAlert} tone="amber">
+          We couldn't check which times are full. We'll check when you pay.
+        </Fact>
+      )}
       {adjustment && adjustment.slotAt === readyAt && (
         <Banner
           tone="amber"

@@ -24,7 +24,7 @@ export function useReadyTime({ control }: AnswersForm, { vendor, session }: Bask
   const now = useNow();
   const isPaying = useAppSelector(selectPaymentStage) !== 'idle';
   // Skipped while paying, because the customer's own hold would make the selected slot look full.
-  const { data, isFetching } = useSlotsQuery(
+  const { data, error, isFetching } = useSlotsQuery(
     { id: session.id },
     { ...POLLING_OPTIONS, skip: isPaying },
   );
@@ -48,6 +48,8 @@ export function useReadyTime({ control }: AnswersForm, { vendor, session }: Bask
     now,
     slots,
     hasFreeSlot: !!firstFreeSlot,
+    /** The slots request has failed, so a slot shown as free may be full. */
+    hasLookupFailed: !!error,
     pausedUntil: isPaused(vendor, session, now) ? vendor.pausedUntil : null,
     /** The selected time, if it is available. */
     readyAt: isAvailable ? selectedTime : undefined,
