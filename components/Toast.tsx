@@ -18,9 +18,9 @@ const DURATION_MS = 4000;
 /** Clears the tab bar or a screen's footer. */
 const BOTTOM_OFFSET = 92;
 
-const ShowContext = createContext<(toast: Toast) => void>(() => {});
+const ShowContext = createContext<(toast: Toast | undefined) => void>(() => {});
 
-/** A passing word on what just happened, with an action such as Undo. */
+/** Returns a function that shows a toast, or dismisses the current one when passed `undefined`. */
 export const useToast = () => useContext(ShowContext);
 
 // Only the action takes taps, so a toast never blocks the button beneath it.

@@ -9,10 +9,10 @@ export function useTicketStep({ id, updatedAt }: Order) {
     fixedCacheKey: `${id} ${updatedAt}`,
   });
 
-  /** Resolves to true on success. */
+  /** Resolves to the failure, or to undefined on success. */
   async function submitStep(step: TicketStep) {
     const result = await sendStep({ id, step });
-    return !result.error;
+    return result.error && asFailure(result.error);
   }
 
   return {

@@ -2,13 +2,13 @@ import { useCallback } from 'react';
 import { useToast } from '../../components/Toast';
 import { asFailure } from '../../services/http';
 
-/** For a mutation outside a form: shows its error in a toast, and resolves to true on success. */
+/** For a mutation outside a form: resolves to true on success, or toasts `failureSummary` and the error. */
 export function useTryMutation() {
   const toast = useToast();
   return useCallback(
-    async (mutation: Promise<{ error?: unknown }>) => {
+    async (mutation: Promise<{ error?: unknown }>, failureSummary: string) => {
       const { error } = await mutation;
-      if (error) toast({ message: asFailure(error).message });
+      if (error) toast({ message: `${failureSummary}. ${asFailure(error).message}` });
       return !error;
     },
     [toast],

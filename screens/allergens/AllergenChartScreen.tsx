@@ -1,7 +1,7 @@
 import AllergenChart from '../../components/allergens/AllergenChart';
 import Banner from '../../components/Banner';
-import Pending from '../../components/Pending';
 import Screen from '../../components/Screen';
+import ScrollablePending from '../../components/ScrollablePending';
 import Section from '../../components/Section';
 import { useOffer } from '../../hooks/useOffer';
 import { useAppSelector } from '../../hooks/useStore';
@@ -32,7 +32,7 @@ export default function AllergenChartScreen({ route }: ScreenProps<'AllergenChar
           }
         />
       ) : (
-        <Pending what="the allergen chart" query={query} />
+        <ScrollablePending what="the allergen chart" query={query} />
       )}
     </Screen>
   );

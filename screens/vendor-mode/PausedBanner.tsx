@@ -1,13 +1,14 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { formatTime, toMs } from '@trundle/shared/londonTime';
 import Banner from '../../components/Banner';
+import Button from '../../components/Button';
 import { useNow } from '../../hooks/useNow';
 import { useTryMutation } from '../../hooks/vendor-mode/useTryMutation';
 import { useOwnVendorQuery, useSetRushMutation } from '../../store/vendor-mode/ownVendorApi';
 
 export default function PausedBanner() {
   const pausedUntil = useOwnVendorQuery().data?.pausedUntil;
-  const [setRush] = useSetRushMutation();
+  const [setRush, { isLoading }] = useSetRushMutation();
   const tryMutation = useTryMutation();
   const now = useNow();
   if (!pausedUntil || toMs(pausedUntil) <= now) return null;
@@ -16,7 +17,15 @@ export default function PausedBanner() {
       tone="amber"
       icon={CirclePause}
       title={`New orders are paused until ${formatTime(pausedUntil)}`}
-      action={{ label: 'Resume now', onPress: () => tryMutation(setRush({ pauseMinutes: 0 })) }}
-    />
+    >
+      <Button
+        label="Resume now"
+        look="secondary"
+        size="small"
+        busy={isLoading}
+        onPress={() => tryMutation(setRush({ pauseMinutes: 0 }), "We couldn't resume orders")}
+        className="mt-1 self-start"
+      />
+    </Banner>
   );
 }

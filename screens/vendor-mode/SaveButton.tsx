@@ -1,7 +1,12 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import FooterNotice from '../../components/FooterNotice';
+import { useToast } from '../../components/Toast';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectOnline } from '../../store/connection';
+import OfflineBanner from '../common/OfflineBanner';
 
 interface Props {
   submit(): void;
@@ -13,7 +18,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A form's footer: the last submission's `failure`, and the submit button. */
+/** A form's footer: the last submission's `failure` or an offline warning, and the submit button. */
 export default function SaveButton({
   submit,
   busy,
@@ -22,9 +27,25 @@ export default function SaveButton({
   look,
   children,
 }: Props) {
+  const isOnline = useAppSelector(selectOnline);
+  const setToast = useToast();
+  const errorMessage = failure?.message;
+
+  // An earlier save's toast would cover the error, and suggest that this one had succeeded.
+  useEffect(() => {
+    if (errorMessage) setToast(undefined);
+  }, [errorMessage, setToast]);
+
+  function renderBanner() {
+    if (errorMessage) return <Banner tone="chilli" title={errorMessage} />;
+    if (!isOnline) return <OfflineBanner detail="You'll need signal to finish this." />;
+    return null;
+  }
+
+  const banner = renderBanner();
   return (
     <>
-      {!!failure?.message && <Banner tone="chilli" title={failure.message} />}
+      {banner && <FooterNotice>{banner}</FooterNotice>}
       <View className="flex-row flex-wrap gap-2">
         {children}
         <Button label={label} look={look} busy={busy} onPress={submit} className="grow" />

@@ -59,7 +59,8 @@ export default function ChartEditSheet({ item, row, onClose }: Props) {
       confirmLabel: 'Save',
       cancelLabel: 'Discard',
     });
-    if (shouldSave) await tryMutation(saveAllergens());
+    if (shouldSave)
+      await tryMutation(saveAllergens(), `We couldn't save the allergens in ${row.name}`);
   }
 
   return (

@@ -20,6 +20,7 @@ import {
 } from '../../../store/vendor-mode/ownMenuApi';
 import { countOf } from '../../../utils/countOf';
 import { listDrafts } from '../../../utils/vendor-mode/saleState';
+import StaleBanner from '../../common/StaleBanner';
 import PendingScreen from '../PendingScreen';
 import ChartEditSheet from './ChartEditSheet';
 
@@ -51,7 +52,7 @@ export default function OwnChartScreen({ navigation }: ScreenProps<'OwnChart'>) 
   const item = itemsOf(menu).find(each => each.id === row?.itemId);
 
   async function confirmChart() {
-    if (await tryMutation(confirmAllergens()))
+    if (await tryMutation(confirmAllergens(), "We couldn't confirm the chart"))
       toast({ message: "Confirmed. Customers now see today's date." });
   }
 
@@ -79,6 +80,7 @@ export default function OwnChartScreen({ navigation }: ScreenProps<'OwnChart'>) 
         onPressRow={setRow}
         header={
           <>
+            <StaleBanner error={query.error} hasCachedData />
             <Text tone="muted">
               Tap a line to change it. Check it again whenever a recipe or supplier changes.
             </Text>

@@ -2,8 +2,8 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { useEffect, useEffectEvent } from 'react';
 import { LIMITS } from '@trundle/shared/limits';
 import Button from '../../../components/Button';
-import Pending from '../../../components/Pending';
 import Screen from '../../../components/Screen';
+import ScrollablePending from '../../../components/ScrollablePending';
 import { useValueAfterPaint } from '../../../components/useValueAfterPaint';
 import { useServices } from '../../../hooks/useServices';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -66,7 +66,7 @@ export default function BoardScreen({ navigation, route: { params } }: ScreenPro
           <TicketList lanes={lanes} lane={renderedLane} isStale={isStale} target={params} />
         </AfterFirstPaint>
       ) : (
-        <Pending what="your orders" query={query} />
+        <ScrollablePending what="your orders" query={query} />
       )}
     </Screen>
   );

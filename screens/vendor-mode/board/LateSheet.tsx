@@ -15,17 +15,27 @@ const DELAY_MINUTES = [5, 10, 15, 30];
 
 export default function LateSheet({ order, onClose }: { order: Order; onClose(): void }) {
   const now = useNow();
-  const { submitStep, isSubmitting, errorMessage } = useTicketStep(order);
+  const { submitStep, isSubmitting } = useTicketStep(order);
   // Captured on mount, so that a retry after a lost response sends the same `readyAt`.
   const [baseTime] = useState(() => startOfMinute(Math.max(now, toMs(order.readyAt))));
+  const [pendingReadyAt, setPendingReadyAt] = useState<string>();
+  // The ticket's own error resets when the order is updated, which may be why the request failed.
+  const [errorMessage, setErrorMessage] = useState<string>();
 
   async function delayOrder(readyAt: string) {
-    if (await submitStep({ readyAt })) onClose();
+    setPendingReadyAt(readyAt);
+    setErrorMessage(undefined);
+    const failure = await submitStep({ readyAt });
+    setPendingReadyAt(undefined);
+    if (failure) setErrorMessage(failure.message);
+    else onClose();
   }
 
   return (
     <Sheet title={`${order.publicRef} is running late`} onClose={onClose}>
       <Text>We'll tell the customer the new time.</Text>
+      {/* Above the buttons, so that they do not move before a retry. */}
+      <FieldError message={errorMessage} />
       <View className="gap-2">
         {DELAY_MINUTES.map(minutes => {
           const readyAt = toIso(addMinutes(baseTime, minutes));
@@ -34,13 +44,13 @@ export default function LateSheet({ order, onClose }: { order: Order; onClose():
               key={minutes}
               label={`${minutes} more minutes, ${formatTime(readyAt)}`}
               look="secondary"
-              disabled={isSubmitting}
+              busy={readyAt === pendingReadyAt}
+              disabled={isSubmitting && readyAt !== pendingReadyAt}
               onPress={() => delayOrder(readyAt)}
             />
           );
         })}
       </View>
-      <FieldError message={errorMessage} />
     </Sheet>
   );
 }

@@ -42,9 +42,9 @@ export default function TicketActions({
   const openSheet = (type: TicketSheet['type']) => onOpenSheet({ orderId: order.id, type });
 
   async function submitNextStep() {
-    const isSaved = await submitStep(next.step);
+    const failure = await submitStep(next.step);
     // Acknowledging reveals the lines but changes the lane, so the board follows the order.
-    if (isSaved && next.step === 'allergy-seen')
+    if (!failure && next.step === 'allergy-seen')
       navigate('Board', { orderId: order.id }, { pop: true });
   }
 
@@ -77,6 +77,8 @@ export default function TicketActions({
           />
         </View>
       )}
+      {/* Above the button, because the space below it may be scrolled out of view. */}
+      <FieldError message={errorMessage} />
       {!isForLaterDay && (
         <Button
           {...getButtonProps(next.label)}
@@ -84,9 +86,9 @@ export default function TicketActions({
           look={isOrderLive ? 'primary' : 'secondary'}
           size={isOrderLive ? 'large' : 'regular'}
           busy={isSubmitting}
+          className={errorMessage ? 'mt-1' : undefined}
         />
       )}
-      <FieldError message={errorMessage} />
     </View>
   );
 }

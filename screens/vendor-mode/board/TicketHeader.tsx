@@ -24,7 +24,7 @@ function TicketHeader({ order, showPitch }: { order: Order; showPitch: boolean }
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text role="heading" aria-level={2} variant="title">
+        <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.5}>
           {order.publicRef}
         </Text>
         <Text variant="strong">

@@ -24,7 +24,8 @@ export default function RemoveDishButton({
       confirmLabel: 'Remove',
       danger: true,
     });
-    if (isConfirmed && (await tryMutation(removeItem({ id: item.id })))) onRemoved();
+    if (!isConfirmed) return;
+    if (await tryMutation(removeItem({ id: item.id }), "We couldn't remove the dish")) onRemoved();
   }
 
   return (

@@ -4,8 +4,8 @@ import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
-import Pending from '../../../components/Pending';
 import Screen from '../../../components/Screen';
+import ScrollablePending from '../../../components/ScrollablePending';
 import type { ScreenProps } from '../../../navigation/types';
 import { useOwnMenuQuery } from '../../../store/vendor-mode/ownMenuApi';
 import AfterFirstPaint from '../AfterFirstPaint';
@@ -53,10 +53,10 @@ export default function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor
     >
       {menu ? (
         <AfterFirstPaint>
-          <OwnMenuList menu={menu} onEditSection={openSectionSheet} />
+          <OwnMenuList menu={menu} refreshError={query.error} onEditSection={openSectionSheet} />
         </AfterFirstPaint>
       ) : (
-        <Pending what="your menu" query={query} />
+        <ScrollablePending what="your menu" query={query} />
       )}
       {menu && sheet && (
         <SectionSheet

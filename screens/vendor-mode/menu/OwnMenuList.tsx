@@ -3,23 +3,17 @@ import { memo } from 'react';
 import type { Menu } from '@trundle/shared/api/menu';
 import List from '../../../components/List';
 import Notice from '../../../components/Notice';
+import StaleBanner from '../../common/StaleBanner';
 import OwnDishCard from './OwnDishCard';
 import SectionHeading from './SectionHeading';
 
 interface Props {
   menu: Menu;
+  refreshError: { message?: string } | undefined;
   onEditSection(sectionId: string): void;
 }
 
-function OwnMenuList({ menu, onEditSection }: Props) {
-  if (menu.sections.length === 0)
-    return (
-      <Notice
-        icon={UtensilsCrossed}
-        title="What's cooking?"
-        hint="Add your first dish, with its price and allergens."
-      />
-    );
+function OwnMenuList({ menu, refreshError, onEditSection }: Props) {
   return (
     <List
       data={menu.sections.flatMap(section => [section, ...section.items])}
@@ -31,6 +25,14 @@ function OwnMenuList({ menu, onEditSection }: Props) {
         ) : (
           <OwnDishCard item={entry} />
         )
+      }
+      ListHeaderComponent={<StaleBanner error={refreshError} hasCachedData className="pb-2" />}
+      ListEmptyComponent={
+        <Notice
+          icon={UtensilsCrossed}
+          title="What's cooking?"
+          hint="Add your first dish, with its price and allergens."
+        />
       }
     />
   );

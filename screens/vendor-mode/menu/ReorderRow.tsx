@@ -5,7 +5,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Card from '../../../components/Card';
 import IconButton from '../../../components/IconButton';
-import Row from '../../../components/Row';
+import Text from '../../../components/Text';
 
 export interface Move {
   id: string;
@@ -22,35 +22,33 @@ interface Props {
 
 function ReorderRow({ id, name, isFirst, isLast, onMove }: Props) {
   return (
-    <Card flush className="px-4">
-      <Row
-        title={name}
-        trailing={
-          <View className="-mr-3 flex-row">
-            <IconButton
-              bare
-              icon={ArrowUpToLine}
-              label={`Move ${name} to the top`}
-              disabled={isFirst}
-              onPress={() => onMove({ id, direction: 'top' })}
-            />
-            <IconButton
-              bare
-              icon={ArrowUp}
-              label={`Move ${name} up`}
-              disabled={isFirst}
-              onPress={() => onMove({ id, direction: 'up' })}
-            />
-            <IconButton
-              bare
-              icon={ArrowDown}
-              label={`Move ${name} down`}
-              disabled={isLast}
-              onPress={() => onMove({ id, direction: 'down' })}
-            />
-          </View>
-        }
-      />
+    <Card flush className="flex-row flex-wrap items-center gap-x-3 px-4 py-3">
+      <Text variant="strong" className="grow basis-scaled-24">
+        {name}
+      </Text>
+      <View className="-mr-3 ml-auto flex-row">
+        <IconButton
+          bare
+          icon={ArrowUpToLine}
+          label={`Move ${name} to the top`}
+          disabled={isFirst}
+          onPress={() => onMove({ id, direction: 'top' })}
+        />
+        <IconButton
+          bare
+          icon={ArrowUp}
+          label={`Move ${name} up`}
+          disabled={isFirst}
+          onPress={() => onMove({ id, direction: 'up' })}
+        />
+        <IconButton
+          bare
+          icon={ArrowDown}
+          label={`Move ${name} down`}
+          disabled={isLast}
+          onPress={() => onMove({ id, direction: 'down' })}
+        />
+      </View>
     </Card>
   );
 }

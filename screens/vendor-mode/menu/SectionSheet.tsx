@@ -35,7 +35,7 @@ export default function SectionSheet({ menu, section, onClose }: Props) {
   });
 
   async function removeAndClose(id: string) {
-    if (await tryMutation(removeSection({ id }))) onClose();
+    if (await tryMutation(removeSection({ id }), "We couldn't remove the section")) onClose();
   }
 
   function validateUniqueTitle(input: unknown) {

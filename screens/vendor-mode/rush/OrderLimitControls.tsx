@@ -16,14 +16,18 @@ const PAUSE_MINUTES = [10, 20, 45];
 function OrderLimitControls() {
   const limit = useOwnVendorQuery(undefined, { refetchOnMountOrArgChange: true }).data
     ?.ordersPerSlot;
-  const [setRush, { isLoading }] = useSetRushMutation();
+  const [setRush, { isLoading, originalArgs }] = useSetRushMutation();
   const [isLimitSheetOpen, setLimitSheetOpen] = useState(false);
   const tryMutation = useTryMutation();
+  const isPausing = isLoading && !!originalArgs?.pauseMinutes;
 
   return (
     <>
       <RowGroup>
-        <Row title="Pause new orders" detail="They start again by themselves.">
+        <Row
+          title="Pause new orders"
+          detail={isPausing ? 'Pausing…' : 'They start again by themselves.'}
+        >
           <View className="mt-2 flex-row flex-wrap gap-1.5">
             {PAUSE_MINUTES.map(pauseMinutes => (
               <Button
@@ -33,7 +37,7 @@ function OrderLimitControls() {
                 look="secondary"
                 size="small"
                 disabled={isLoading}
-                onPress={() => tryMutation(setRush({ pauseMinutes }))}
+                onPress={() => tryMutation(setRush({ pauseMinutes }), "We couldn't pause orders")}
                 className="grow"
               />
             ))}

@@ -13,6 +13,7 @@ import Text from '../../../components/Text';
 import { useValueAfterPaint } from '../../../components/useValueAfterPaint';
 import { useToggleSoldOut } from '../../../hooks/vendor-mode/useToggleSoldOut';
 import { useOwnMenuQuery } from '../../../store/vendor-mode/ownMenuApi';
+import StaleBanner from '../../common/StaleBanner';
 import AfterFirstPaint from '../AfterFirstPaint';
 import OrderLimitControls from './OrderLimitControls';
 import PortionsSheet from './PortionsSheet';
@@ -54,6 +55,7 @@ export default function RushScreen() {
           renderItem={renderItem}
           ListHeaderComponent={
             <View className="gap-3 pb-3">
+              <StaleBanner error={query.error} hasCachedData={!!query.data} />
               {!search && <OrderLimitControls />}
               <Section
                 title="Sold out"

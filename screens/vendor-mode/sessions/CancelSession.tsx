@@ -43,7 +43,7 @@ export default function CancelSession({
       toast({ message: `Cancelled ${dates}` });
       onCancelled();
     } catch (error) {
-      toast({ message: asFailure(error).message });
+      toast({ message: `We couldn't cancel ${dates}. ${asFailure(error).message}` });
     }
   }
 

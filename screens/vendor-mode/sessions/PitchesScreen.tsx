@@ -12,6 +12,7 @@ import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import { useTryMutation } from '../../../hooks/vendor-mode/useTryMutation';
 import { usePitchesQuery, useRemovePitchMutation } from '../../../store/vendor-mode/scheduleApi';
+import StaleBanner from '../../common/StaleBanner';
 import PendingScreen from '../PendingScreen';
 import { getPitchRowProps } from './getPitchRowProps';
 import PitchSheet from './PitchSheet';
@@ -30,7 +31,7 @@ export default function PitchesScreen() {
       confirmLabel: 'Remove',
       danger: true,
     });
-    if (isConfirmed) await tryMutation(removePitch({ id }));
+    if (isConfirmed) await tryMutation(removePitch({ id }), "We couldn't remove the pitch");
   }
 
   if (!query.data) return <PendingScreen title="Pitches" what="your pitches" query={query} />;
@@ -40,6 +41,7 @@ export default function PitchesScreen() {
       title="Pitches"
       footer={<Button label="Add a pitch" icon={Plus} onPress={() => setSheetOpen(true)} />}
     >
+      <StaleBanner error={query.error} hasCachedData />
       {pitches.length === 0 ? (
         <Notice
           icon={MapPin}
@@ -51,7 +53,6 @@ export default function PitchesScreen() {
           {pitches.map(pitch => (
             <Row
               key={pitch.id}
-              icon={MapPin}
               {...getPitchRowProps(pitch)}
               trailing={
                 <IconButton
