@@ -1,19 +1,40 @@
 import { shownKm } from './distance';
 import { toMs, type Instant } from './londonTime';
-import { isListed, isOpen, type Hours } from './trading';
+import { isListedMs, isOpenMs, toHoursMs, type Hours, type HoursMs } from './trading';
+
+/** Sessions sorted by `startsAt`, in an array or a packed form. */
+export interface SortedSessions {
+  length: number;
+  at(index: number): HoursMs | undefined;
+}
 
 /**
- * The one session that a card speaks of: the open one, else the earliest. Discover passes only the
- * sessions inside the search radius.
+ * The index of the one session that a card shows: the open one, else the earliest, else -1.
+ * A search passes `isEligible` to exclude the sessions outside its radius.
  */
+export function findFeaturedIndex(
+  sessions: SortedSessions,
+  now: number,
+  isEligible?: (index: number) => boolean,
+): number {
+  let earliestIndex = -1;
+  for (let index = 0; index < sessions.length; index++) {
+    const session = sessions.at(index);
+    if (!session || !isListedMs(session.endsAt, now)) continue;
+    if (earliestIndex >= 0 && session.startsAt > now) break;
+    if (isEligible && !isEligible(index)) continue;
+    if (isOpenMs(session, now)) return index;
+    if (earliestIndex < 0) earliestIndex = index;
+  }
+  return earliestIndex;
+}
+
 export function featuredSession<T extends Hours>(
   sessions: readonly T[],
   now: Instant,
 ): T | undefined {
-  const listed = sessions
-    .filter(session => isListed(session, now))
-    .sort((a, b) => toMs(a.startsAt) - toMs(b.startsAt));
-  return listed.find(session => isOpen(session, now)) ?? listed[0];
+  const sorted = [...sessions].sort((a, b) => toMs(a.startsAt) - toMs(b.startsAt));
+  return sorted[findFeaturedIndex(sorted.map(toHoursMs), toMs(now))];
 }
 
 interface Ranked {

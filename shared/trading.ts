@@ -12,17 +12,32 @@ export interface Hours {
 
 const SLOT_MS = LIMITS.slotMinutes * millisecondsInMinute;
 
-export const isOpen = (session: Hours, now: Instant) =>
-  session.acceptingOrders &&
-  toMs(session.startsAt) <= toMs(now) &&
-  toMs(now) < toMs(session.endsAt);
+/** Times in milliseconds since 1970. A search tests thousands of these, with no conversion. */
+export interface HoursMs extends Hours {
+  startsAt: number;
+  endsAt: number;
+}
+
+export const toHoursMs = ({ startsAt, endsAt, acceptingOrders }: Hours): HoursMs => ({
+  startsAt: toMs(startsAt),
+  endsAt: toMs(endsAt),
+  acceptingOrders,
+});
+
+export const isOpenMs = ({ acceptingOrders, startsAt, endsAt }: HoursMs, now: number) =>
+  acceptingOrders && startsAt <= now && now < endsAt;
+
+export const isOpen = (session: Hours, now: Instant) => isOpenMs(toHoursMs(session), toMs(now));
 
 /** The latest end that a listed session may have. */
-export const listingHorizon = (now: Instant) => toMs(now) + LIMITS.daysAhead * millisecondsInDay;
+export const listingHorizon = (now: number) => now + LIMITS.daysAhead * millisecondsInDay;
 
 /** Customers see, and can order for, sessions that end within the next 7 days. */
+export const isListedMs = (endsAt: number, now: number) =>
+  endsAt > now && endsAt <= listingHorizon(now);
+
 export const isListed = (session: Pick<Hours, 'endsAt'>, now: Instant) =>
-  toMs(session.endsAt) > toMs(now) && toMs(session.endsAt) <= listingHorizon(now);
+  isListedMs(toMs(session.endsAt), toMs(now));
 
 /** A pause stops orders for the session under way, and leaves later ones open. */
 export const isPaused = (

@@ -1,6 +1,6 @@
-import { EARTH_RADIUS_KM, type Point } from '@trundle/shared/distance';
+import { getKmPerDegreeLng, KM_PER_DEGREE_LAT, type Point } from '@trundle/shared/distance';
 
-/** A bounding box in whole thousandths of a degree. V8 stores small integers without boxing them. */
+/** A bounding box in whole millionths of a degree. V8 stores small integers without boxing them. */
 export interface Bounds {
   south: number;
   north: number;
@@ -8,8 +8,7 @@ export interface Bounds {
   east: number;
 }
 
-const UNITS_PER_DEGREE = 1_000;
-const DEGREES_PER_RADIAN = 180 / Math.PI;
+const UNITS_PER_DEGREE = 1_000_000;
 
 export function getPointBounds(points: Point[]): Bounds {
   const lats = points.map(point => point.lat * UNITS_PER_DEGREE);
@@ -23,18 +22,19 @@ export function getPointBounds(points: Point[]): Bounds {
   };
 }
 
-export function getCircleBounds({ lat, lng }: Point, radiusKm: number): Bounds {
-  const latDelta = (radiusKm / EARTH_RADIUS_KM) * DEGREES_PER_RADIAN;
-  const polewardLat = Math.min(Math.abs(lat) + latDelta, 90);
-  const lngDelta = Math.min(latDelta / Math.cos(polewardLat / DEGREES_PER_RADIAN), 360);
-  return getPointBounds([
-    { lat: lat - latDelta, lng: lng - lngDelta },
-    { lat: lat + latDelta, lng: lng + lngDelta },
-  ]);
-}
+/**
+ * Creates a function that, with no trigonometry, returns a lower bound on the distance in kilometres
+ * from `centre` to any point that is both inside `bounds` and within `radiusKm`.
+ */
+export function createDistanceBound(centre: Point, radiusKm: number) {
+  const polewardLat = Math.min(Math.abs(centre.lat) + radiusKm / KM_PER_DEGREE_LAT, 90);
+  const kmPerLatUnit = KM_PER_DEGREE_LAT / UNITS_PER_DEGREE;
+  const kmPerLngUnit = getKmPerDegreeLng(polewardLat) / UNITS_PER_DEGREE;
+  const { south, north, west, east } = getPointBounds([centre]);
 
-export const hasOverlap = (first: Bounds, second: Bounds) =>
-  first.south <= second.north &&
-  second.south <= first.north &&
-  first.west <= second.east &&
-  second.west <= first.east;
+  return (bounds: Bounds): number => {
+    const latGapKm = Math.max(bounds.south - north, south - bounds.north, 0) * kmPerLatUnit;
+    const lngGapKm = Math.max(bounds.west - east, west - bounds.east, 0) * kmPerLngUnit;
+    return Math.sqrt(latGapKm * latGapKm + lngGapKm * lngGapKm);
+  };
+}

@@ -32,11 +32,11 @@ const SELECT_FAVOURITE_IDS = {
   text: 'SELECT vendor_id AS id FROM favourites WHERE user_id = $1',
 };
 
-const getSessionId = ({ vendor, byteOffset }: Match) => vendor.sessions.readId(byteOffset);
+const getSessionId = ({ vendor, sessionIndex }: Match) => vendor.sessions.readId(sessionIndex);
 
 function toPin(match: Match): VendorPin {
-  const { vendor, byteOffset, openNow } = match;
-  const { lat, lng } = vendor.sessions.readPoint(byteOffset);
+  const { vendor, sessionIndex, openNow } = match;
+  const { lat, lng } = vendor.sessions.readPoint(sessionIndex);
   return {
     vendorId: vendor.id,
     sessionId: getSessionId(match),
@@ -64,10 +64,10 @@ export class DiscoveryService {
       [rows.map(getSessionId)],
     );
     const vendors = listings.map(({ vendor, session }) => ({
-      ...vendor,
       session,
       openNow: isOpen(session, now),
       distanceKm: distanceKm(query, session),
+      ...vendor,
     }));
     return { vendors, nextCursor, now: toIso(now) };
   }
@@ -78,13 +78,14 @@ export class DiscoveryService {
   }
 
   private async searchVendors(search: Search, userId: string | null): Promise<Match[]> {
-    if (search.query.favourites && !userId) throw unauthorised();
+    const { query } = search;
+    if (query.favourites && !userId) throw unauthorised();
     const index = await this.indexes.getCurrentIndex();
     if (!index.coversTime(search.now)) throw createCursorError();
-    if (!search.query.favourites) return rankVendors(index.vendorsById.values(), search);
+    if (!query.favourites) return rankVendors(index.vendorsById, search);
 
     const favourites = await this.db.rows<{ id: string }>(SELECT_FAVOURITE_IDS, [userId]);
     const vendors = favourites.flatMap(({ id }) => index.vendorsById.get(id) ?? []);
-    return rankVendors(vendors, search);
+    return rankVendors(new Map(vendors.map(vendor => [vendor.id, vendor])), search);
   }
 }

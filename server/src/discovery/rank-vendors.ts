@@ -1,15 +1,18 @@
 import type { NearbyQuery } from '@trundle/shared/api/vendors';
-import { compareListings, searchKey } from '@trundle/shared/discovery';
+import { compareListings, findFeaturedIndex, searchKey } from '@trundle/shared/discovery';
+import { distanceKm, type Point } from '@trundle/shared/distance';
 import { LIMITS } from '@trundle/shared/limits';
+import { isOpenMs } from '@trundle/shared/trading';
 import quickselect from 'quickselect';
-import { getCircleBounds, hasOverlap } from './bounds';
-import type { FeaturedSession } from './packed-sessions';
+import { createDistanceBound } from './bounds';
 import type { IndexedVendor } from './vendor-index';
 
 export type SortKey = Parameters<typeof compareListings>[0];
 
-export interface Match extends SortKey, FeaturedSession {
+export interface Match extends SortKey {
   vendor: IndexedVendor;
+  /** The featured session's index in `vendor.sessions`. */
+  sessionIndex: number;
 }
 
 export interface Search {
@@ -20,39 +23,73 @@ export interface Search {
   after?: SortKey;
 }
 
-function findMatches(vendors: Iterable<IndexedVendor>, { query, now, after }: Search): Match[] {
-  const { lat, lng, q = '', cuisine, delivers, radiusKm = LIMITS.searchRadiusKm } = query;
-  const area = { lat, lng, radiusKm };
+type VendorsById = ReadonlyMap<string, IndexedVendor>;
+
+/** Distances that differ by more than this are never shown, or ranked, as equal. */
+const SHOWN_STEP_KM = 0.1;
+
+/** Undefined if `vendor` has no listed session within `radiusKm` of `centre`. */
+function matchVendor(vendor: IndexedVendor, centre: Point, radiusKm: number, now: number) {
+  const { sessions } = vendor;
+  const getDistanceKm = (index: number) => distanceKm(centre, sessions.readPoint(index));
+  const sessionIndex = findFeaturedIndex(sessions, now, index => getDistanceKm(index) <= radiusKm);
+  if (sessionIndex < 0) return undefined;
+  return {
+    id: vendor.id,
+    openNow: isOpenMs(sessions.at(sessionIndex), now),
+    distanceKm: getDistanceKm(sessionIndex),
+    isIndependent: vendor.isIndependent,
+    sessionIndex,
+    vendor,
+  };
+}
+
+function createFilter({ q = '', cuisine, delivers }: NearbyQuery) {
   const nameKey = searchKey(q);
-  const searchBounds = getCircleBounds(area, radiusKm);
+  return (vendor: IndexedVendor) =>
+    (!delivers || vendor.deliveryEnabled) &&
+    (!cuisine || vendor.cuisines.includes(cuisine)) &&
+    (!nameKey || vendor.searchKey.includes(nameKey));
+}
 
-  const matches: Match[] = [];
-  for (const vendor of vendors) {
-    if (!hasOverlap(vendor, searchBounds)) continue;
-    if (delivers && !vendor.deliveryEnabled) continue;
-    if (cuisine && !vendor.cuisines.includes(cuisine)) continue;
-    if (nameKey && !vendor.searchKey.includes(nameKey)) continue;
-    const session = vendor.sessions.findFeatured(now, area);
-    if (!session) continue;
+function hasOpenSession({ sessions }: IndexedVendor, now: number): boolean {
+  const index = findFeaturedIndex(sessions, now);
+  return index >= 0 && isOpenMs(sessions.at(index), now);
+}
 
-    const match = {
-      id: vendor.id,
-      openNow: session.openNow,
-      distanceKm: session.distanceKm,
-      isIndependent: vendor.isIndependent,
-      byteOffset: session.byteOffset,
-      vendor,
-    };
-    if (!after || compareListings(after, match) < 0) matches.push(match);
-  }
-  return matches;
+/** Truncates `matches` to its first `limit` in listing order, unsorted. Returns the last of them. */
+function truncateMatches(matches: Match[], limit: number): Match {
+  quickselect(matches, limit - 1, 0, matches.length - 1, compareListings);
+  matches.length = limit;
+  return matches[limit - 1] as Match;
 }
 
 /** The first `search.limit` matching vendors, in the shared listing order. */
-export function rankVendors(vendors: Iterable<IndexedVendor>, search: Search): Match[] {
-  const { limit } = search;
-  const matches = findMatches(vendors, search);
-  // Moves the first `limit` matches to the front in linear time, so that only they need sorting.
-  if (matches.length > limit) quickselect(matches, limit, 0, matches.length - 1, compareListings);
-  return matches.slice(0, limit).sort(compareListings);
+export function rankVendors(vendors: VendorsById, { query, now, limit, after }: Search): Match[] {
+  const { lat, lng, radiusKm = LIMITS.searchRadiusKm } = query;
+  const centre = { lat, lng };
+  const passesFilter = createFilter(query);
+  const getMinDistanceKm = createDistanceBound(centre, radiusKm);
+  const matches: Match[] = [];
+  // How far away an open vendor, and a closed one, can be and still rank within `limit`.
+  let openCutoffKm = radiusKm;
+  let closedCutoffKm = radiusKm;
+
+  function addMatch(match: Match) {
+    matches.push(match);
+    if (matches.length < 2 * limit) return;
+    const lastMatch = truncateMatches(matches, limit);
+    closedCutoffKm = lastMatch.distanceKm + SHOWN_STEP_KM;
+    if (lastMatch.openNow) openCutoffKm = closedCutoffKm;
+  }
+
+  vendors.forEach(vendor => {
+    const minDistanceKm = getMinDistanceKm(vendor);
+    if (minDistanceKm > openCutoffKm || !passesFilter(vendor)) return;
+    if (minDistanceKm > closedCutoffKm && !hasOpenSession(vendor, now)) return;
+    const match = matchVendor(vendor, centre, radiusKm, now);
+    if (match && (!after || compareListings(after, match) < 0)) addMatch(match);
+  });
+  if (matches.length > limit) truncateMatches(matches, limit);
+  return matches.sort(compareListings);
 }
