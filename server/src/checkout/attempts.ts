@@ -61,17 +61,16 @@ export function attemptOf(caller: Caller, request: OrderRequest, secret: string)
  * has already made, or null if it may make one.
  */
 export async function beginAttempt(tx: Tx, attempt: Attempt, sessionId: string) {
-  await tx.rows(LOCK, [attempt.deviceHash, sessionId]);
-  const [earlier] = await tx.rows<{ id: string | null; isRepeat: boolean; tooMany: boolean }>(
-    EARLIER,
-    [
+  const [, [earlier]] = await Promise.all([
+    tx.rows(LOCK, [attempt.deviceHash, sessionId]),
+    tx.rows<{ id: string | null; isRepeat: boolean; tooMany: boolean }>(EARLIER, [
       attempt.idempotencyKey,
       attempt.deviceHash,
       attempt.requestHash,
       attempt.networkHash,
       subMinutes(Date.now(), LIMITS.minutesToPay),
-    ],
-  );
+    ]),
+  ]);
   if (earlier?.isRepeat) return earlier.id;
   if (earlier?.id)
     throw new ApiError('key_reused', 'That payment was started for a different order');

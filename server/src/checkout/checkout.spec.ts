@@ -57,11 +57,13 @@ describe('one attempt', () => {
   it('draws another reference when the first is taken', async () => {
     const stall = await openStall();
     const { publicRef } = await placed(stall);
+    await server.sql('CREATE SEQUENCE draws');
     await server.sql(`
-      CREATE SEQUENCE draws;
       CREATE FUNCTION clash() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
-        IF nextval('draws') = 1 THEN NEW.public_ref = '${publicRef}'; END IF; RETURN NEW; END $$;
-      CREATE TRIGGER clash BEFORE INSERT ON orders FOR EACH ROW EXECUTE FUNCTION clash()`);
+        IF nextval('draws') = 1 THEN NEW.public_ref = '${publicRef}'; END IF; RETURN NEW; END $$`);
+    await server.sql(
+      'CREATE TRIGGER clash BEFORE INSERT ON orders FOR EACH ROW EXECUTE FUNCTION clash()',
+    );
     expect((await placed(stall)).publicRef).not.toBe(publicRef);
     expect(await server.sql('SELECT last_value::int FROM draws')).toEqual([{ last_value: 2 }]);
   });

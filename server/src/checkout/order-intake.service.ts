@@ -98,9 +98,6 @@ export class OrderIntake {
     const id = randomUUID();
     const holdUntil = supply.isScarce ? await holdAllowed(tx, attempt, stall.vendor.id) : null;
     const order = {
-      ...attempt,
-      ...detailsOf(request),
-      ...checked.totals,
       id,
       publicRef: newReference(),
       vendorId: stall.vendor.id,
@@ -116,6 +113,9 @@ export class OrderIntake {
       expiresAt: addMinutes(now, LIMITS.minutesToPay),
       createdAt: now,
       updatedAt: now,
+      ...attempt,
+      ...detailsOf(request),
+      ...checked.totals,
     } satisfies Partial<OrderEntity>;
     await insertOrder(tx, order);
     await exchangePortions(tx, {}, order.heldPortions);

@@ -11,15 +11,20 @@ export interface Sql {
   rows<Row>(statement: Statement, values?: unknown[]): Promise<Row[]>;
 }
 
+/**
+ * `rows` sends its statement without waiting for earlier replies, and PostgreSQL runs statements in
+ * call order, each with a new snapshot. `Promise.all` over single statements saves round trips.
+ */
 export interface Tx extends Sql {
   afterCommit(hook: () => void): void;
 }
 
 async function rowsOn<Row>(runner: QueryRunner, statement: Statement, values?: unknown[]) {
   const client: PoolClient = await runner.connect();
-  const query = typeof statement === 'string' ? { text: statement } : statement;
-  const { rows } = await client.query<Row & object>({ ...query, values });
-  return rows;
+  const result = await client.query<Row & object>(statement, values);
+  // The driver's callbacks keep `result` reachable until the next major garbage collection.
+  // Moving the rows out of it lets a minor collection free them.
+  return result.rows.splice(0);
 }
 
 @Injectable()

@@ -12,9 +12,9 @@ import { MenusService } from './menus.service';
 const formatLongDate = (instant: string) => formatLondon(instant, 'd MMMM yyyy');
 
 const buildTableRow = (row: ChartRow) => ({
-  ...row,
   cells: buildChartCells(row.allergens),
   noneLabel: row.isOption ? ADDS_NONE_OF_THE_14 : NONE_OF_THE_14,
+  ...row,
 });
 
 @Injectable()

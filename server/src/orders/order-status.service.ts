@@ -28,15 +28,15 @@ export class OrderStatusService {
     const died = isDead(move.to);
 
     if (died) await releasePortions(tx, order.heldPortions);
-    if (wasPlaced(moved)) await this.push.send(tx, ...statusPushes(moved, move.by));
 
+    const pushes = wasPlaced(moved) ? statusPushes(moved, move.by) : [];
     const orderId = order.id;
     const jobs = [
       ...(patch.moneyCheckAt ? [MONEY.job({ orderId })] : []),
       ...(move.to === 'placed' ? [ORDER_MAIL.job({ orderId, about: 'placed' })] : []),
       ...(died && moved.email ? [ORDER_MAIL.job({ orderId, about: 'ended' })] : []),
     ];
-    await this.jobs.enqueue(tx, ...jobs);
+    await Promise.all([this.push.send(tx, ...pushes), this.jobs.enqueue(tx, ...jobs)]);
     return moved;
   }
 

@@ -42,8 +42,11 @@ export async function readOrder<T extends Order = Order>(sql: Sql, ...query: Que
 }
 
 export async function lockOrder(tx: Tx, id: string): Promise<OrderRecord> {
-  await tx.rows(LOCK_VENDOR, [id]);
-  return readOrder<OrderRecord>(tx, LOCK_ORDER, [id]);
+  const [, order] = await Promise.all([
+    tx.rows(LOCK_VENDOR, [id]),
+    readOrder<OrderRecord>(tx, LOCK_ORDER, [id]),
+  ]);
+  return order;
 }
 
 /** For a transaction that holds the lock on each of their vendors alone. */
@@ -56,7 +59,7 @@ export async function saveOrder(
   order: OrderRecord,
   patch: OrderPatch,
 ): Promise<OrderRecord> {
-  const changed = { ...patch, updatedAt: new Date().toISOString() };
-  await updateOrder(tx, { ...changed, id: order.id });
-  return { ...order, ...changed };
+  const changed = { updatedAt: new Date().toISOString(), ...patch };
+  await updateOrder(tx, order.id, changed);
+  return Object.assign({}, order, changed);
 }

@@ -33,5 +33,5 @@ function statementFor(tx: Tx, verb: keyof typeof TEMPLATES, values: Partial<Orde
 
 export const insertOrder = (tx: Tx, row: Row) => tx.rows(statementFor(tx, 'insert', row), [row]);
 
-export const updateOrder = (tx: Tx, { id, ...values }: Row) =>
+export const updateOrder = (tx: Tx, id: string, values: Partial<OrderEntity>) =>
   tx.rows(statementFor(tx, 'update', values), [values, id]);

@@ -54,12 +54,12 @@ export class PushOutbox {
     if (pushes.length === 0) return;
     const now = new Date();
     const rows = pushes.map(({ to, emailFallback, expiresAt, ...content }) => ({
-      ...content,
-      ...to,
       id: randomUUID(),
       expiresAt: expiresAt ?? new Date(+now + DEFAULT_LIFE_MS),
       email: typeof emailFallback === 'string' ? emailFallback : null,
       fallbackAt: emailFallback ? new Date(+now + FALLBACK_MS) : null,
+      ...content,
+      ...to,
     }));
     await tx.rows(SEND, [JSON.stringify(rows), now]);
   }
