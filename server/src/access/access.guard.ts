@@ -6,11 +6,17 @@ import { sha256 } from '../common/hashing';
 import { uuid } from '../common/uuid';
 import { Database } from '../database/database.service';
 import { ACCESS_LEVEL, type AccessLevel } from './access.decorator';
-import { requestOf } from './caller';
+import { requestOf, type Caller } from './caller';
 
-const SESSION_USER = {
-  name: 'session-user',
-  text: 'SELECT user_id AS "userId" FROM auth_sessions WHERE device_hash = $1 AND token_hash = $2',
+type Account = Pick<Caller, 'userId' | 'ownVendorId'>;
+
+const NO_ACCOUNT: Account = { userId: null, ownVendorId: null };
+
+const SELECT_ACCOUNT = {
+  name: 'select-account',
+  text: `SELECT s.user_id AS "userId", v.id AS "ownVendorId"
+         FROM auth_sessions s LEFT JOIN vendors v ON v.owner_user_id = s.user_id
+         WHERE s.device_hash = $1 AND s.token_hash = $2`,
 };
 
 @Injectable()
@@ -32,19 +38,16 @@ export class AccessGuard implements CanActivate {
     const deviceId = uuid(request.headers[DEVICE_HEADER]).value;
     if (!level || !deviceId || (level === 'signed-in' && !authorization)) throw unauthorised();
     const deviceHash = sha256(deviceId);
-    const userId = authorization ? await this.userOf(deviceHash, authorization) : null;
-    request.caller = { deviceHash, userId, ip: request.ip };
+    const account = authorization ? await this.getAccount(deviceHash, authorization) : NO_ACCOUNT;
+    request.caller = { deviceHash, ip: request.ip, ...account };
     return true;
   }
 
-  private async userOf(deviceHash: string, authorization: string): Promise<string> {
+  private async getAccount(deviceHash: string, authorization: string): Promise<Account> {
     const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
     if (!token) throw unauthorised();
-    const [session] = await this.db.rows<{ userId: string }>(SESSION_USER, [
-      deviceHash,
-      sha256(token),
-    ]);
-    if (!session) throw unauthorised();
-    return session.userId;
+    const [account] = await this.db.rows<Account>(SELECT_ACCOUNT, [deviceHash, sha256(token)]);
+    if (!account) throw unauthorised();
+    return account;
   }
 }

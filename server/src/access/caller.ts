@@ -5,6 +5,8 @@ export interface Caller {
   deviceHash: string;
   /** Null for a guest. */
   userId: string | null;
+  /** Null unless the caller's account runs a vendor. */
+  ownVendorId: string | null;
   ip: string;
 }
 
