@@ -30,22 +30,24 @@ body,
   display: flex;
   flex-direction: column;
   overflow: hidden;
+  /* As on a phone. A tap would otherwise set a caret, whose position is recomputed on every frame. */
+  user-select: none;
 }
 
-/* A covered screen keeps its size, as on a phone, so that its lists keep their place. */
-div[aria-hidden='true'][style*='display: none'] {
+/*
+ * A covered screen, and a tab that is not in front. Each keeps its size, as on a phone, so that its
+ * lists keep their scroll offset. An inherited property such as `visibility`, or a combinator after
+ * `[style]`, would restyle every descendant on each navigation.
+ */
+div[aria-hidden='true'][style*='display: none'],
+div[style='z-index: -1;'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 
 input:focus,
 textarea:focus {
   outline: none;
-}
-
-/* A tab that is not in front. */
-div[style*='z-index: -1'] > div[aria-hidden='true'] {
-  visibility: hidden;
 }
 
 /* Letters are spaced as on a phone, not snapped to a desktop's pixels. */

@@ -11,9 +11,14 @@ export default {
     boxShadow: false,
     contain: false,
     filter: false,
+    fontVariantNumeric: false,
     gradientColorStops: false,
     ringWidth: false,
     scrollSnapType: false,
     touchAction: false,
+    // These would route every colour through a CSS variable.
+    backgroundOpacity: false,
+    borderOpacity: false,
+    textOpacity: false,
   },
 } satisfies Config;
