@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { TINTS, type StatusTone } from '../theme/colours';
 import Icon from './Icon';
@@ -21,7 +22,7 @@ interface Props {
 }
 
 /** Sits in a row; in a column it would stretch. */
-export default function Badge({ label, tone = 'body', icon, solid }: Props) {
+function Badge({ label, tone = 'body', icon, solid }: Props) {
   const ink = solid ? 'white' : tone;
   return (
     <View
@@ -37,3 +38,5 @@ export default function Badge({ label, tone = 'body', icon, solid }: Props) {
     </View>
   );
 }
+
+export default memo(Badge);

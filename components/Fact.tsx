@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../theme/colours';
 import Icon from './Icon';
 import Text from './Text';
 
 /** A short line of information led by its icon. */
-export default function Fact({
+function Fact({
   icon,
   tone = 'body',
   children,
@@ -26,3 +26,5 @@ export default function Fact({
     </View>
   );
 }
+
+export default memo(Fact);

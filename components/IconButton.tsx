@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import type { Tone } from '../theme/colours';
 import type { Action } from './Button';
 import Icon from './Icon';
@@ -14,7 +15,7 @@ interface Props extends Action {
   disabled?: boolean;
 }
 
-export default function IconButton({ icon, label, onPress, tone, filled, bare, disabled }: Props) {
+function IconButton({ icon, label, onPress, tone, filled, bare, disabled }: Props) {
   return (
     <Tap
       onPress={() => onPress()}
@@ -30,3 +31,5 @@ export default function IconButton({ icon, label, onPress, tone, filled, bare, d
     </Tap>
   );
 }
+
+export default memo(IconButton);

@@ -1,5 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { Platform, View } from 'react-native';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -15,7 +16,7 @@ interface Props {
   onChange(value: number): void;
 }
 
-export default function Stepper({ label, value, min, max, unit, onChange }: Props) {
+function Stepper({ label, value, min, max, unit, onChange }: Props) {
   const formatValue = (amount: number) => (unit ? `${amount} ${unit}` : String(amount));
 
   function changeValue(nextValue: number) {
@@ -46,3 +47,5 @@ export default function Stepper({ label, value, min, max, unit, onChange }: Prop
     </View>
   );
 }
+
+export default memo(Stepper);

@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import { memo } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import type { Tone } from '../theme/colours';
 
@@ -34,7 +35,7 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-export default function Text({
+function Text({
   variant = 'body',
   tone = USUAL_TONE[variant] ?? 'ink',
   className,
@@ -47,3 +48,5 @@ export default function Text({
     />
   );
 }
+
+export default memo(Text);

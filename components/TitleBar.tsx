@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import clsx from 'clsx';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -13,7 +13,7 @@ interface Props {
   actions?: ReactNode;
 }
 
-export default function TitleBar({ title, large, actions }: Props) {
+function TitleBar({ title, large, actions }: Props) {
   const navigation = useNavigation();
   return (
     <View className="min-h-16 flex-row flex-wrap content-center items-center gap-x-3 px-4 py-2">
@@ -41,3 +41,5 @@ export default function TitleBar({ title, large, actions }: Props) {
     </View>
   );
 }
+
+export default memo(TitleBar);

@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Tap from '../../../components/Tap';
 import Text from '../../../components/Text';
@@ -14,7 +15,7 @@ interface Props {
 }
 
 /** The board's tab bar. The `new` tab is highlighted while it has orders. */
-export default function LaneBar({ lanes, selectedLane, onSelect }: Props) {
+function LaneBar({ lanes, selectedLane, onSelect }: Props) {
   const newOrderCount = lanes.new.length;
   useAnnouncement(newOrderCount > 0 ? countOf(newOrderCount, 'new order') : undefined);
   return (
@@ -48,3 +49,5 @@ export default function LaneBar({ lanes, selectedLane, onSelect }: Props) {
     </View>
   );
 }
+
+export default memo(LaneBar);

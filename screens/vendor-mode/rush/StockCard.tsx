@@ -1,12 +1,11 @@
-import Ban from 'lucide-react-native/icons/ban';
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { MenuItem, MenuOption } from '@trundle/shared/api/menu';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import Chip from '../../../components/Chip';
 import Text from '../../../components/Text';
 import { isSoldOut } from '../../../utils/vendor-mode/saleState';
+import SoldOutChip from './SoldOutChip';
 
 interface Props {
   item: MenuItem;
@@ -16,14 +15,6 @@ interface Props {
 
 function StockCard({ item, onToggle, onCount }: Props) {
   const portionsLabel = item.portionsLeft === null ? 'Count portions' : `${item.portionsLeft} left`;
-  const getSwitchProps = (part: MenuItem | MenuOption) =>
-    ({
-      role: 'switch',
-      spokenLabel: `${part.name} sold out`,
-      selected: isSoldOut(part),
-      icon: isSoldOut(part) ? Ban : undefined,
-    }) as const;
-
   return (
     <Card flush role="group" aria-label={item.name} className="px-4 pt-3">
       <Text variant="strong">{item.name}</Text>
@@ -36,8 +27,8 @@ function StockCard({ item, onToggle, onCount }: Props) {
           onPress={() => onCount(item)}
           className="-ml-2"
         />
-        <Chip
-          {...getSwitchProps(item)}
+        <SoldOutChip
+          part={item}
           label={isSoldOut(item) ? 'Sold out' : 'Mark sold out'}
           onPress={() => (item.portionsLeft === 0 ? onCount(item) : onToggle(item))}
         />
@@ -47,11 +38,11 @@ function StockCard({ item, onToggle, onCount }: Props) {
           <Text variant="small">{group.name}</Text>
           <View className="flex-row flex-wrap gap-2">
             {group.options.map(option => (
-              <Chip
+              <SoldOutChip
                 key={option.id}
-                {...getSwitchProps(option)}
+                part={option}
                 label={option.soldOut ? `${option.name} sold out` : option.name}
-                onPress={() => onToggle(option)}
+                onPress={onToggle}
               />
             ))}
           </View>
