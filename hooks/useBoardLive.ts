@@ -2,12 +2,12 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { LIMITS } from '@trundle/shared/limits';
 import { isOpen, type Hours } from '@trundle/shared/trading';
 import { selectSignedIn } from '../store/session';
-import { useBoardQuery } from '../store/vendor-mode/boardApi';
 import { useOwnSessionsInfiniteQuery } from '../store/vendor-mode/scheduleApi';
 import { countInHand } from '../utils/vendor-mode/lanes';
 import { useNow } from './useNow';
 import { useProfile } from './useProfile';
 import { useAppSelector } from './useStore';
+import { useCachedBoard } from './vendor-mode/useCachedBoard';
 import { useLanes } from './vendor-mode/useLanes';
 
 // Android starts a foreground service only while the app is in the foreground, so listening must
@@ -23,7 +23,7 @@ export function useBoardLive(): boolean | undefined {
   const signedIn = useAppSelector(selectSignedIn);
   const profile = useProfile();
   const skip = !profile?.vendorId;
-  const board = useBoardQuery(undefined, { skip }).currentData;
+  const board = useCachedBoard({ skip });
   const sessions = useOwnSessionsInfiniteQuery('upcoming', { skip }).currentData?.pages[0]
     ?.sessions;
   const lanes = useLanes(board);

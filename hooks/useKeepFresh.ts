@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { runAfterPaint } from '../utils/runAfterPaint';
 
 const RENEW_MS = 60_000;
 const RETRY_MS = 10_000;
@@ -17,7 +18,8 @@ interface Query {
 export function useKeepFresh({ isError, isFetching, refetch }: Query) {
   const [refreshing, setRefreshing] = useState(false);
 
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  // Delayed by a frame, so that the screen paints before the request re-renders it.
+  useFocusEffect(useCallback(() => runAfterPaint(refetch), [refetch]));
   useFocusEffect(
     useCallback(() => {
       if (isFetching) return;

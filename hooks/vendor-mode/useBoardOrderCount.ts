@@ -1,8 +1,8 @@
-import { useBoardQuery } from '../../store/vendor-mode/boardApi';
+import { useCachedBoard } from './useCachedBoard';
 import { useLanes } from './useLanes';
 
 /** Counts the tickets in every lane, including cancelled orders that are not yet dismissed. */
 export function useBoardOrderCount() {
-  const lanes = useLanes(useBoardQuery().currentData);
+  const lanes = useLanes(useCachedBoard());
   return Object.values(lanes).flat().length;
 }
