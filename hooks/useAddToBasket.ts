@@ -9,8 +9,8 @@ import { useNow } from './useNow';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 /**
- * Returns a function that adds a line, after confirming any replacement of the basket or change of
- * its session. It resolves with the basket's session, or null if the customer cancelled.
+ * `confirmAddition` asks about any replacement of the basket or change of its session. It resolves
+ * with the session to pass to `addLine`, or null if the customer cancelled.
  */
 export function useAddToBasket() {
   const dispatch = useAppDispatch();
@@ -34,13 +34,17 @@ export function useAddToBasket() {
     return shouldMove ? requested : current;
   }
 
-  return async (offer: Offer, requestedSession: TradingSession, line: OrderLine) => {
-    const { vendor } = offer;
-    if (!(await confirmReplacement(current => current.vendor.id !== vendor.id))) return null;
-    const session = await resolveSession(requestedSession);
-    dispatch(lineAdded({ vendor, session, line }));
+  async function confirmAddition(requestedSession: TradingSession) {
+    const { vendorId } = requestedSession;
+    if (!(await confirmReplacement(current => current.vendor.id !== vendorId))) return null;
+    return resolveSession(requestedSession);
+  }
+
+  function addLine(offer: Offer, session: TradingSession, line: OrderLine) {
+    dispatch(lineAdded({ vendor: offer.vendor, session, line }));
     // `line` may have merged into an equal line that holds older allergens.
     dispatch(offerReceived(offer));
-    return session;
-  };
+  }
+
+  return { confirmAddition, addLine };
 }

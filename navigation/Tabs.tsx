@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
+import { useValueAfterPaint } from '../components/useValueAfterPaint';
 import { useAppSelector } from '../hooks/useStore';
 import AccountScreen from '../screens/account/AccountScreen';
 import BasketScreen from '../screens/basket/BasketScreen';
@@ -10,8 +12,7 @@ import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-export default function Tabs() {
-  const basketCount = useAppSelector(selectBasketCount);
+const TabNavigator = memo(function TabNavigator({ basketCount }: { basketCount: number }) {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabDock {...props} />}>
       <Tab.Screen name="Discover" component={DiscoverScreen} />
@@ -20,4 +21,10 @@ export default function Tabs() {
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );
+});
+
+export default function Tabs() {
+  // Delayed by a frame, so that adding a dish paints before the covered navigator re-renders.
+  const basketCount = useValueAfterPaint(useAppSelector(selectBasketCount));
+  return <TabNavigator basketCount={basketCount} />;
 }

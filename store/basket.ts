@@ -1,4 +1,5 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { OrderLine } from '@trundle/shared/api/orders';
 import type { TradingSession } from '@trundle/shared/api/vendors';
 import { lineKey } from '@trundle/shared/orderLines';
@@ -55,8 +56,11 @@ export const basketSlice = createSlice({
       if (basket) moveTo(basket, payload);
     },
     offerReceived(state, { payload }: PayloadAction<Offer>) {
-      if (state.current?.vendor.id === payload.vendor.id && state.current.lines.length > 0)
-        state.current = checkBasket(current(state.current), payload);
+      if (state.current?.vendor.id !== payload.vendor.id || state.current.lines.length === 0)
+        return;
+      const basket = current(state.current);
+      // Unchanged values keep their identity, so a check that finds nothing renders and saves nothing.
+      state.current = copyWithStructuralSharing(basket, checkBasket(basket, payload));
     },
     changesAcknowledged({ current: basket }) {
       if (basket) basket.changes = [];

@@ -17,13 +17,15 @@ interface Props {
 
 export default function AddSheet({ offer, item, sessionId, onClose }: Props) {
   const navigation = useNavigation<ScreenProps<'Vendor'>['navigation']>();
-  const addToBasket = useAddToBasket();
+  const { confirmAddition, addLine } = useAddToBasket();
   const { session, now } = useChosenSession(offer, sessionId);
 
-  async function addLine(line: OrderLine) {
+  async function submitLine(line: OrderLine) {
     if (!session) return;
-    const basketSession = await addToBasket(offer, session, line);
+    const basketSession = await confirmAddition(session);
     if (!basketSession) return;
+    // These updates are batched, so the sheet closes without re-rendering for the new basket.
+    addLine(offer, basketSession, line);
     if (basketSession.id !== session.id) navigation.setParams({ sessionId: basketSession.id });
     onClose();
   }
@@ -33,7 +35,7 @@ export default function AddSheet({ offer, item, sessionId, onClose }: Props) {
       item={item}
       vendor={offer.vendor}
       isClosed={!session || !takesOrders(offer.vendor, session, now)}
-      onSubmit={addLine}
+      onSubmit={submitLine}
       onClose={onClose}
     />
   );
