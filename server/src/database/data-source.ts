@@ -18,6 +18,12 @@ const BASE_OPTIONS = {
 } as const;
 
 /**
+ * How long after `statement_timeout` the driver's `query_timeout` fires. PostgreSQL must cancel a slow
+ * statement first: the driver would close the connection, failing the next query that waits for it.
+ */
+const DRIVER_TIMEOUT_MARGIN_MS = 2_000;
+
+/**
  * Between the pool handing out a client and TypeORM receiving it, nothing listens for `error`, so a
  * disconnection just then would crash the process. The client's next query reports the failure.
  */
@@ -58,7 +64,7 @@ export const buildDataSourceOptions = ({
     keepAliveInitialDelayMillis: 10_000,
     // In pipeline mode, the driver also closes a connection on which a query times out.
     pipeline: true,
-    query_timeout: queryTimeoutMs,
+    query_timeout: queryTimeoutMs + DRIVER_TIMEOUT_MARGIN_MS,
     statement_timeout: queryTimeoutMs,
     // A server that freezes or is cut off must not keep a vendor's orders locked.
     idle_in_transaction_session_timeout: 30_000,

@@ -1,6 +1,8 @@
+import { DataSource } from 'typeorm';
 import { expect, onTestFinished, test } from 'vitest';
 import { startDatabaseProxy } from '../../test/database-proxy';
 import { useServer } from '../../test/harness';
+import { buildDataSourceOptions } from './data-source';
 import { Database } from './database.service';
 
 const server = useServer({ LOG_LEVEL: 'silent' });
@@ -47,4 +49,18 @@ test('PostgreSQL stops a statement that exceeds the query timeout', async () => 
   await expect(database.rows('SELECT pg_sleep(600)')).rejects.toThrow(/timeout/);
 
   await expect.poll(() => server.sql(SLEEPING_BACKENDS)).toEqual([]);
+});
+
+test('a query that waits for the connection of a timed-out statement succeeds', async () => {
+  const settings = { databaseUrl: server.databaseUrl, poolSize: 1, queryTimeoutMs: 1_000 };
+  const dataSource = await new DataSource(buildDataSourceOptions(settings)).initialize();
+  onTestFinished(() => dataSource.destroy());
+  const database = new Database(dataSource);
+
+  const [, queuedResult] = await Promise.allSettled([
+    database.rows('SELECT pg_sleep(600)'),
+    database.rows('SELECT 1 AS id'),
+  ]);
+
+  expect(queuedResult).toEqual({ status: 'fulfilled', value: [{ id: 1 }] });
 });
