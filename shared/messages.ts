@@ -5,5 +5,6 @@ export const MESSAGES = {
   notTakingOrders: 'Not taking orders now',
   paymentDeclined: 'Payment declined, try another card',
   orderChanged: "Something has changed since you chose. You haven't been charged.",
+  chartNotConfirmed: 'This chart has not been confirmed yet',
   signInAgain: 'Please sign in again',
 } as const;

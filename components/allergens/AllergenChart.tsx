@@ -7,6 +7,7 @@ import { buildChartSections, type ChartRow } from '@trundle/shared/allergenChart
 import { listsAny, type Allergen } from '@trundle/shared/allergens';
 import type { Menu } from '@trundle/shared/api/menu';
 import { formatLondon } from '@trundle/shared/londonTime';
+import { MESSAGES } from '@trundle/shared/messages';
 import Fact from '../Fact';
 import List from '../List';
 import Text from '../Text';
@@ -89,7 +90,7 @@ export default function AllergenChart({ menu, avoided = NO_ALLERGENS, onPressRow
           <Fact icon={CalendarCheck} tone={confirmedAt ? 'body' : 'amber'}>
             {confirmedAt
               ? `Last confirmed ${formatLondon(confirmedAt, 'd MMMM yyyy')}`
-              : 'Not yet confirmed by the vendor'}
+              : MESSAGES.chartNotConfirmed}
           </Fact>
           <Fact icon={Plus}>Options only add to a dish's allergens.</Fact>
         </View>

@@ -1,3 +1,4 @@
+import { MESSAGES } from '@trundle/shared/messages';
 import Handlebars from 'handlebars';
 
 // Words and shapes carry every meaning, since the page is often printed in black and white.
@@ -35,7 +36,7 @@ export const renderAllergenChart = Handlebars.compile(`<!doctype html>
 <main>
   <h1>{{vendor.name}}: allergen chart</h1>
   <p>
-    <b>{{#if confirmedOn}}Last confirmed {{confirmedOn}}.{{else}}Not yet confirmed by the vendor.{{/if}}</b>
+    <b>{{#if confirmedOn}}Last confirmed {{confirmedOn}}.{{else}}${MESSAGES.chartNotConfirmed}.{{/if}}</b>
     This is the menu on {{today}}.
     {{#if phone}}Ask us before you order, or call {{phone}}.{{/if}}
   </p>

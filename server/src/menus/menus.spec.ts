@@ -108,7 +108,7 @@ describe('the allergen chart', () => {
   it("gives the kitchen's statement and the London date last confirmed", async () => {
     await server.setClock('2037-06-30T23:30:00Z');
     const trader = await setUpTrader(await server.signedIn());
-    expect(await chartOf(trader)).toContain('Not yet confirmed');
+    expect(await chartOf(trader)).toContain('This chart has not been confirmed yet');
     await trader.client.call('POST /v1/trader/menu/confirm-allergens');
     const page = await chartOf(trader);
     expect(page).toContain('Last confirmed 1 July 2037');

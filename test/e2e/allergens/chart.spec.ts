@@ -34,7 +34,7 @@ test('The chart flags my allergens in words', async ({ backend, openPhone }) => 
 test('The chart says when the vendor has never confirmed it', async ({ backend, openPhone }) => {
   const { phone } = await setUpMenu({ backend, openPhone });
   await phone.tap('Allergen chart');
-  await expect(phone.text('Not yet confirmed by the vendor')).toBeVisible();
+  await expect(phone.text('This chart has not been confirmed yet')).toBeVisible();
 });
 
 test('The chart gives the date on which it was last confirmed', async ({ backend, openPhone }) => {
