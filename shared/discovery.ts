@@ -1,3 +1,4 @@
+import type { NearbyQuery, Vendor } from './api/vendors';
 import { shownKm } from './distance';
 import { toMs, type Instant } from './londonTime';
 import { isListedMs, isOpenMs, toHoursMs, type Hours, type HoursMs } from './trading';
@@ -70,3 +71,15 @@ export const searchKey = (name: string) =>
     .toLowerCase()
     .replace(/[^a-z]/g, character => PLAIN[character] ?? character)
     .replace(/[\u0300-\u036f\u02bc\u2000-\u206f\s!-/:-@[-`{-~]/g, '');
+
+/** Creates the predicate for a search's `q`, `cuisine` and `delivers` filters. */
+export function createVendorFilter<T extends Pick<Vendor, 'cuisines' | 'deliveryEnabled'>>(
+  { q = '', cuisine, delivers }: NearbyQuery,
+  getSearchKey: (vendor: T) => string,
+) {
+  const queryKey = searchKey(q);
+  return (vendor: T) =>
+    (!delivers || vendor.deliveryEnabled) &&
+    (!cuisine || vendor.cuisines.includes(cuisine)) &&
+    (!queryKey || getSearchKey(vendor).includes(queryKey));
+}

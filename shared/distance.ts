@@ -21,7 +21,12 @@ export function distanceKm(from: Point, to: Point): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(half)));
 }
 
+const SHOWN_STEPS_PER_KM = 10;
+
+/** Distances that differ by more than this are never shown, or ranked, as equal. */
+export const SHOWN_STEP_KM = 1 / SHOWN_STEPS_PER_KM;
+
 /** The distance as people see it: to one decimal place. */
-export const shownKm = (km: number) => Math.round(km * 10) / 10;
+export const shownKm = (km: number) => Math.round(km * SHOWN_STEPS_PER_KM) / SHOWN_STEPS_PER_KM;
 
 export const formatDistance = (km: number) => `${shownKm(km).toFixed(1)} km`;

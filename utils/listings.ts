@@ -1,5 +1,5 @@
 import type { NearbyQuery, VendorListing, VendorPin } from '@trundle/shared/api/vendors';
-import { compareListings, searchKey } from '@trundle/shared/discovery';
+import { compareListings, createVendorFilter, searchKey } from '@trundle/shared/discovery';
 import { distanceKm } from '@trundle/shared/distance';
 import { isListed, isOpen } from '@trundle/shared/trading';
 
@@ -18,15 +18,14 @@ export function searchCachedListings(
   search: Search,
   isFavourite: (vendorId: string) => boolean,
 ): VendorListing[] {
-  const { q, cuisine, delivers, favourites, radiusKm } = search;
+  const { favourites, radiusKm } = search;
+  const passesFilter = createVendorFilter<VendorListing>(search, vendor => searchKey(vendor.name));
   return listings
     .map(vendor => ({ ...vendor, distanceKm: distanceKm(search, vendor.session) }))
     .filter(
       vendor =>
         vendor.distanceKm <= radiusKm &&
-        (!q || searchKey(vendor.name).includes(searchKey(q))) &&
-        (!cuisine || vendor.cuisines.includes(cuisine)) &&
-        (!delivers || vendor.deliveryEnabled) &&
+        passesFilter(vendor) &&
         (!favourites || isFavourite(vendor.id)),
     );
 }

@@ -1,4 +1,5 @@
 import type { ProfileEdit } from '@trundle/shared/api/account';
+import { KM_PER_DEGREE_LAT } from '@trundle/shared/distance';
 import { formatTime } from '@trundle/shared/londonTime';
 import { beforeAll, expect, test } from 'vitest';
 import type { ApiClient } from '../../../test/support/api-client';
@@ -20,7 +21,7 @@ async function pitchAt(km: number, placeLabel = 'Market Square') {
   return {
     placeLabel,
     postcode: undefined,
-    position: { lat: home.lat + km / 111.195, lng: home.lng },
+    position: { lat: home.lat + km / KM_PER_DEGREE_LAT, lng: home.lng },
   };
 }
 

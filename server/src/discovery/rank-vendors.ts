@@ -1,6 +1,6 @@
 import type { NearbyQuery } from '@trundle/shared/api/vendors';
-import { compareListings, findFeaturedIndex, searchKey } from '@trundle/shared/discovery';
-import { distanceKm, type Point } from '@trundle/shared/distance';
+import { compareListings, createVendorFilter, findFeaturedIndex } from '@trundle/shared/discovery';
+import { distanceKm, SHOWN_STEP_KM, type Point } from '@trundle/shared/distance';
 import { LIMITS } from '@trundle/shared/limits';
 import { isOpenMs } from '@trundle/shared/trading';
 import quickselect from 'quickselect';
@@ -25,9 +25,6 @@ export interface Search {
 
 type VendorsById = ReadonlyMap<string, IndexedVendor>;
 
-/** Distances that differ by more than this are never shown, or ranked, as equal. */
-const SHOWN_STEP_KM = 0.1;
-
 /** Undefined if `vendor` has no listed session within `radiusKm` of `centre`. */
 function matchVendor(vendor: IndexedVendor, centre: Point, radiusKm: number, now: number) {
   const { sessions } = vendor;
@@ -42,14 +39,6 @@ function matchVendor(vendor: IndexedVendor, centre: Point, radiusKm: number, now
     sessionIndex,
     vendor,
   };
-}
-
-function createFilter({ q = '', cuisine, delivers }: NearbyQuery) {
-  const nameKey = searchKey(q);
-  return (vendor: IndexedVendor) =>
-    (!delivers || vendor.deliveryEnabled) &&
-    (!cuisine || vendor.cuisines.includes(cuisine)) &&
-    (!nameKey || vendor.searchKey.includes(nameKey));
 }
 
 function hasOpenSession({ sessions }: IndexedVendor, now: number): boolean {
@@ -68,7 +57,7 @@ function truncateMatches(matches: Match[], limit: number): Match {
 export function rankVendors(vendors: VendorsById, { query, now, limit, after }: Search): Match[] {
   const { lat, lng, radiusKm = LIMITS.searchRadiusKm } = query;
   const centre = { lat, lng };
-  const passesFilter = createFilter(query);
+  const passesFilter = createVendorFilter<IndexedVendor>(query, vendor => vendor.searchKey);
   const getMinDistanceKm = createDistanceBound(centre, radiusKm);
   const matches: Match[] = [];
   // How far away an open vendor, and a closed one, can be and still rank within `limit`.
