@@ -38,7 +38,6 @@ export const FIELDS = {
   ordersPerSlot: optional(whole(1, LIMITS.ordersPerSlot)),
   prepMinutes: whole(0, LIMITS.prepMinutes),
   pauseMinutes: whole(0, LIMITS.pauseMinutes),
-  delayMinutes: whole(1, LIMITS.delayMinutes),
   weeks: whole(1, LIMITS.repeatWeeks),
   deliveryRadiusKm: decimal(0.1, LIMITS.deliveryRadiusKm),
   searchRadiusKm: decimal(0.1, LIMITS.wideSearchRadiusKm),

@@ -32,7 +32,6 @@ export const LIMITS = {
   deliveryRadiusKm: 15,
   pitchesPerVendor: 50,
   upcomingSessionsPerVendor: 750,
-  sessionHours: 24,
   repeatWeeks: 52,
   favourites: 200,
   minAlertRadiusKm: 1,

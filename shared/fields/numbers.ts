@@ -12,15 +12,13 @@ function toNumber(input: unknown): number {
 export const decimal =
   (min: number, max: number): FieldRule<number> =>
   input => {
-    const exact = toNumber(input);
-    // PostgreSQL fails on squaring a vanishingly small coordinate, where JavaScript gives zero.
-    const value = Math.abs(exact) < 1e-12 ? 0 : exact;
+    const value = toNumber(input);
     return value >= min && value <= max
       ? { value }
       : { error: `Enter a number from ${min} to ${max}` };
   };
 
-/** A speck away from zero is zero, since PostgreSQL refuses to square so small a number. */
+/** Rounds a magnitude below 1e-12 to 0, because PostgreSQL raises an underflow error on squaring a tiny value. */
 export const degrees =
   (max: number): FieldRule<number> =>
   input =>
