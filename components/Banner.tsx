@@ -26,7 +26,7 @@ interface Props {
   title: string;
   detail?: string;
   icon?: LucideIcon;
-  action?: Action;
+  action?: Action & { icon?: LucideIcon; busy?: boolean };
   children?: ReactNode;
 }
 

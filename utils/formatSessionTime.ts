@@ -1,8 +1,9 @@
 import type { TradingSession } from '@trundle/shared/api/vendors';
-import { formatDay, formatHours, formatTime, toMs } from '@trundle/shared/londonTime';
+import { formatTime, toMs } from '@trundle/shared/londonTime';
+import { dayAndHours } from './sessionChoice';
 
 /** `Until 14:30` once `session` has started, otherwise `Tomorrow 11:30–14:30`. */
 export function formatSessionTime(session: TradingSession, now: number) {
   if (toMs(session.startsAt) <= now) return `Until ${formatTime(session.endsAt)}`;
-  return `${formatDay(session.startsAt, now)} ${formatHours(session)}`;
+  return dayAndHours(session, now);
 }

@@ -1,8 +1,8 @@
-import type { TradingSession, Vendor } from '@trundle/shared/api/vendors';
+import type { TradingSession, Vendor, VendorSummary } from '@trundle/shared/api/vendors';
 import { formatDay, formatHours, type Instant } from '@trundle/shared/londonTime';
 import { readySlots } from '@trundle/shared/trading';
 
-export const takesOrders = (vendor: Vendor, session: TradingSession, now: Instant) =>
+export const takesOrders = (vendor: VendorSummary, session: TradingSession, now: Instant) =>
   readySlots(vendor, session, now).length > 0;
 
 /** The earliest session that takes orders, from among the `preferred` if any of those does. */

@@ -1,7 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { Point } from '@trundle/shared/distance';
 import Banner from '../../components/Banner';
-import Button from '../../components/Button';
 import { usePosition } from '../../hooks/usePosition';
 
 interface Props {
@@ -13,23 +12,19 @@ interface Props {
 export default function PositionPrompt({ position, onPosition }: Props) {
   const { requestPosition, locating, denied, errorMessage } = usePosition(onPosition);
   if (position) return <Banner tone="bottle" title="Using your location for this address" />;
+
+  const locateAction = {
+    label: 'Use my location',
+    icon: LocateFixed,
+    busy: locating,
+    onPress: requestPosition,
+  };
   return (
     <Banner
       tone="amber"
       title="We don't know that postcode"
       detail={errorMessage ?? "Check it or, if you're there now, use your location."}
-    >
-      {!denied && (
-        <Button
-          label="Use my location"
-          icon={LocateFixed}
-          look="secondary"
-          size="small"
-          busy={locating}
-          onPress={requestPosition}
-          className="mt-1 self-start"
-        />
-      )}
-    </Banner>
+      action={denied ? undefined : locateAction}
+    />
   );
 }

@@ -3,6 +3,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
 import type { TradingSession } from '@trundle/shared/api/vendors';
+import { pitchWords } from '@trundle/shared/orderWords';
 import { isListed } from '@trundle/shared/trading';
 import Icon from '../../components/Icon';
 import Strip from '../../components/Strip';
@@ -45,7 +46,7 @@ export default function SessionStrip({ offer, session, now, onChoose }: Props) {
                 <View className="shrink">
                   <Text variant="label">{dayAndHours(each, now)}</Text>
                   <Text variant="small" tone="body">
-                    {[each.placeLabel, each.postcode].filter(Boolean).join(', ')}
+                    {pitchWords({ session: each })}
                   </Text>
                   {!takesOrders(offer.vendor, each, now) && (
                     <Text variant="tag" tone="amber">

@@ -1,9 +1,10 @@
 import { formatHours } from '@trundle/shared/londonTime';
 import { MESSAGES } from '@trundle/shared/messages';
-import { isOpen, readySlots } from '@trundle/shared/trading';
+import { isOpen } from '@trundle/shared/trading';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import type { TimetableEntry } from '../../utils/favouriteViews';
+import { takesOrders } from '../../utils/sessionChoice';
 import VendorRow from '../common/VendorRow';
 
 interface Props {
@@ -12,8 +13,7 @@ interface Props {
 }
 
 function OrderBadge({ entry: { vendor, session }, now }: Props) {
-  if (readySlots(vendor, session, now).length === 0)
-    return <Badge label={MESSAGES.notTakingOrders} />;
+  if (!takesOrders(vendor, session, now)) return <Badge label={MESSAGES.notTakingOrders} />;
   const open = isOpen(session, now);
   return <Badge label={open ? 'Order now' : 'Order ahead'} tone="bottle" solid={open} />;
 }

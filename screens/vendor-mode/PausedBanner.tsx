@@ -1,7 +1,6 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { formatTime, toMs } from '@trundle/shared/londonTime';
 import Banner from '../../components/Banner';
-import Button from '../../components/Button';
 import { useNow } from '../../hooks/useNow';
 import { useTryMutation } from '../../hooks/vendor-mode/useTryMutation';
 import { useOwnVendorQuery, useSetRushMutation } from '../../store/vendor-mode/ownVendorApi';
@@ -17,15 +16,11 @@ export default function PausedBanner() {
       tone="amber"
       icon={CirclePause}
       title={`New orders are paused until ${formatTime(pausedUntil)}`}
-    >
-      <Button
-        label="Resume now"
-        look="secondary"
-        size="small"
-        busy={isLoading}
-        onPress={() => tryMutation(setRush({ pauseMinutes: 0 }), "We couldn't resume orders")}
-        className="mt-1 self-start"
-      />
-    </Banner>
+      action={{
+        label: 'Resume now',
+        busy: isLoading,
+        onPress: () => tryMutation(setRush({ pauseMinutes: 0 }), "We couldn't resume orders"),
+      }}
+    />
   );
 }
