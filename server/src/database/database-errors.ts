@@ -4,11 +4,11 @@ export const violates = (error: unknown, constraint: string) =>
   error instanceof Error && 'constraint' in error && error.constraint === constraint;
 
 // Network errors, then SQLSTATE classes: connection, rollback, resources, state, intervention.
-const PASSING_CODE =
+const TRANSIENT_CODE =
   /^(E(CONN|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH|NETUNREACH)|08|40|53|55|57)/;
 
 // The driver gives these no code.
-const PASSING_MESSAGE =
+const TRANSIENT_MESSAGE =
   /^(Connection terminated|timeout exceeded when|Query read timeout|Client .* not queryable)/;
 
 /** Whether the same request could succeed once the database is back or less busy. */
@@ -16,5 +16,5 @@ export const isDatabaseUnavailable = (error: unknown) =>
   error instanceof QueryRunnerAlreadyReleasedError ||
   error instanceof QueryRunnerProviderAlreadyReleasedError ||
   (error instanceof Error &&
-    (('code' in error && PASSING_CODE.test(String(error.code))) ||
-      PASSING_MESSAGE.test(error.message)));
+    (('code' in error && TRANSIENT_CODE.test(String(error.code))) ||
+      TRANSIENT_MESSAGE.test(error.message)));

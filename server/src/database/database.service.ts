@@ -19,7 +19,7 @@ export interface Tx extends Sql {
   afterCommit(hook: () => void): void;
 }
 
-async function rowsOn<Row>(runner: QueryRunner, statement: Statement, values?: unknown[]) {
+async function queryRows<Row>(runner: QueryRunner, statement: Statement, values?: unknown[]) {
   const client: PoolClient = await runner.connect();
   const result = await client.query<Row & object>(statement, values);
   // The driver's callbacks keep `result` reachable until the next major garbage collection.
@@ -36,7 +36,7 @@ export class Database implements Sql {
   }
 
   rows<Row>(statement: Statement, values?: unknown[]): Promise<Row[]> {
-    return this.withRunner(runner => rowsOn(runner, statement, values));
+    return this.withRunner(runner => queryRows(runner, statement, values));
   }
 
   /** Runs a statement that was built with `selectJsonText`. */
@@ -52,7 +52,7 @@ export class Database implements Sql {
       runner.manager.transaction(manager =>
         work({
           manager,
-          rows: (statement, values) => rowsOn(runner, statement, values),
+          rows: (statement, values) => queryRows(runner, statement, values),
           afterCommit: hook => hooks.push(hook),
         }),
       ),

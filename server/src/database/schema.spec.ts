@@ -11,7 +11,7 @@ const COLUMNS = `
 
 const TABLES = "SELECT tablename FROM pg_tables WHERE schemaname = 'public'";
 
-async function migrated(): Promise<DataSource> {
+async function openMigratedDatabase(): Promise<DataSource> {
   const { url, drop } = await createScratchDatabase();
   await runMigrations(url);
   const options = buildDataSourceOptions({ databaseUrl: url, poolSize: 2, queryTimeoutMs: 60_000 });
@@ -21,7 +21,7 @@ async function migrated(): Promise<DataSource> {
 }
 
 test('each entity has exactly the columns of its table', async () => {
-  const dataSource = await migrated();
+  const dataSource = await openMigratedDatabase();
   expect(dataSource.entityMetadatas.length).toBeGreaterThan(10);
   for (const { tableName, columns } of dataSource.entityMetadatas) {
     const declared = columns.map(column => ({
@@ -35,7 +35,7 @@ test('each entity has exactly the columns of its table', async () => {
 });
 
 test('every migration can be reverted, and applied again', async () => {
-  const dataSource = await migrated();
+  const dataSource = await openMigratedDatabase();
   const { length } = dataSource.migrations;
   for (let left = length; left > 0; left--) await dataSource.undoLastMigration();
   expect(await dataSource.query(TABLES)).toEqual([{ tablename: 'migrations' }]);
@@ -43,7 +43,7 @@ test('every migration can be reverted, and applied again', async () => {
 });
 
 test('a connection terminated before TypeORM receives it raises no uncaught exception', async () => {
-  const dataSource = await migrated();
+  const dataSource = await openMigratedDatabase();
   const pool: Pool = (dataSource.driver as any).master;
   const client = await pool.connect();
   // events.once would add an error listener of its own.

@@ -1,4 +1,3 @@
-import { DataSource } from 'typeorm';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { useServer } from '../../test/harness';
 import { Database } from '../database/database.service';
@@ -15,7 +14,7 @@ let runs: number[];
 let release: () => void;
 
 beforeAll(async () => {
-  jobs = new Jobs(server.get(Settings as any), server.get(DataSource));
+  jobs = new Jobs(server.get(Settings));
   jobs.work(CHORES, async ({ id, failures = 0, hangs }, attempt) => {
     runs.push(id);
     if (hangs) await new Promise<void>(resolve => (release = resolve));

@@ -4,7 +4,7 @@ import { ApiError } from '../common/api-error';
 import { describeError } from '../common/describe-error';
 import { Settings } from '../settings/settings';
 
-/** Short enough that two calls fit within the app's patience. */
+/** Short enough that two calls fit within the app's `LIMITS.requestTimeoutMs`. */
 export const SWITCH_TIMEOUT_MS = 6_000;
 
 /** The call may still have taken effect: only reading the payment again can tell. */
