@@ -2,9 +2,16 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { formatDistance } from '@trundle/shared/distance';
 import { formatTime } from '@trundle/shared/londonTime';
 import { Database } from '../database/database.service';
+import { deleteInBatches } from '../database/delete-in-batches';
 import { Jobs } from '../jobs/jobs.service';
 import { PushOutbox, type OutgoingPush } from '../push/push-outbox.service';
-import { CLAIM_ROUNDS, FORGET_OLD, OPEN_ROUNDS, STEP_ROUNDS } from './alerts.sql';
+import {
+  CLAIM_ROUNDS,
+  IS_EXPIRED_LOG_ROW,
+  IS_EXPIRED_ROUND,
+  OPEN_ROUNDS,
+  STEP_ROUNDS,
+} from './alerts.sql';
 
 const CHECK_MS = 5_000;
 const CLEAN_UP_MS = 3_600_000;
@@ -48,7 +55,10 @@ export class AlertsService implements OnModuleInit {
       await this.db.rows(OPEN_ROUNDS, [new Date()]);
       await walker.run();
     });
-    this.jobs.every(CLEAN_UP_MS, () => this.db.rows(FORGET_OLD, [new Date()]));
+    this.jobs.every(CLEAN_UP_MS, async () => {
+      await deleteInBatches(this.db, 'alert_rounds', IS_EXPIRED_ROUND, [new Date()]);
+      await deleteInBatches(this.db, 'alert_log', IS_EXPIRED_LOG_ROW, [new Date()]);
+    });
   }
 
   /** The log, the messages and the place reached commit together. False when there is nothing to do. */

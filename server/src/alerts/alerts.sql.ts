@@ -55,7 +55,7 @@ export const STEP_ROUNDS = `
   -- IS TRUE makes this a hashed look-up, where a join would be planned for a handful of rows.
   FROM near WHERE ((user_id, id) IN (TABLE logged)) IS TRUE`;
 
-export const FORGET_OLD = `
-  WITH rounds AS (DELETE FROM alert_rounds WHERE starts_at < ${NOW} - interval '26 hours')
-  DELETE FROM alert_log l USING trading_sessions s
-  WHERE l.sent_at < ${NOW} - interval '30 days' AND s.id = l.session_id AND s.ends_at < ${NOW}`;
+export const IS_EXPIRED_ROUND = `starts_at < ${NOW} - interval '26 hours'`;
+
+export const IS_EXPIRED_LOG_ROW = `sent_at < ${NOW} - interval '30 days'
+  AND EXISTS (SELECT FROM trading_sessions s WHERE s.id = session_id AND s.ends_at < ${NOW})`;

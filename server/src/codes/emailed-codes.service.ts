@@ -2,11 +2,12 @@ import { randomInt } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { LIMITS } from '@trundle/shared/limits';
-import { LessThan, Repository } from 'typeorm';
+import { Repository } from 'typeorm';
 import type { Caller } from '../access/caller';
 import { ApiError } from '../common/api-error';
 import { keyedHash } from '../common/hashing';
 import { Database } from '../database/database.service';
+import { deleteInBatches } from '../database/delete-in-batches';
 import { Jobs } from '../jobs/jobs.service';
 import { RateLimits, type RateLimit } from '../rate-limits/rate-limits.service';
 import { Settings } from '../settings/settings';
@@ -40,7 +41,9 @@ export class EmailedCodes implements OnModuleInit {
   ) {}
 
   onModuleInit() {
-    this.jobs.every(LIFE_MS, () => this.codes.delete({ expiresAt: LessThan(new Date()) }));
+    this.jobs.every(LIFE_MS, () =>
+      deleteInBatches(this.db, 'emailed_codes', 'expires_at < $1', [new Date()]),
+    );
   }
 
   async issue(subject: string, caller: Caller): Promise<string> {

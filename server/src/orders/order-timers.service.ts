@@ -1,10 +1,9 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import { subDays } from 'date-fns/subDays';
-import { IsNull, LessThan } from 'typeorm';
 import { Database, type Tx } from '../database/database.service';
+import { deleteInBatches } from '../database/delete-in-batches';
 import { Jobs } from '../jobs/jobs.service';
-import { OrderEntity } from './entities/order.entity';
 import type { OrderRecord } from './order-record';
 import { OrderStatusService } from './order-status.service';
 import { saveOrder } from './order-store';
@@ -15,6 +14,8 @@ const DUE = {
   name: 'orders-due',
   text: 'SELECT id FROM orders WHERE expires_at <= $1 OR hold_until <= $1 ORDER BY random() LIMIT 500',
 };
+
+const IS_ABANDONED = 'placed_at IS NULL AND money_check_at IS NULL AND created_at < $1';
 
 /** The order may still be paid for, and then takes what it needs if that is still there. */
 async function releaseHold(tx: Tx, order: OrderRecord) {
@@ -34,7 +35,7 @@ export class OrderTimers implements OnModuleInit {
 
   onModuleInit() {
     this.jobs.every(millisecondsInSecond, () => this.expire());
-    this.jobs.every(10 * millisecondsInMinute, () => this.forgetUnplaced());
+    this.jobs.every(10 * millisecondsInMinute, () => this.deleteAbandonedOrders());
   }
 
   private async expire() {
@@ -42,11 +43,7 @@ export class OrderTimers implements OnModuleInit {
     for (const { id } of due) await this.status.change(id, releaseHold);
   }
 
-  private async forgetUnplaced() {
-    await this.db.manager.delete(OrderEntity, {
-      placedAt: IsNull(),
-      moneyCheckAt: IsNull(),
-      createdAt: LessThan(subDays(Date.now(), 1)),
-    });
+  private deleteAbandonedOrders() {
+    return deleteInBatches(this.db, 'orders', IS_ABANDONED, [subDays(Date.now(), 1)]);
   }
 }

@@ -1,6 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { PushMessage } from '@trundle/shared/api/push';
 import { Database, type Tx } from '../database/database.service';
+import { deleteInBatches } from '../database/delete-in-batches';
 import { jsonList } from '../database/json.sql';
 import { Jobs } from '../jobs/jobs.service';
 import { PushToken } from './entities/push-token.entity';
@@ -36,7 +37,7 @@ export class PushInbox implements OnModuleInit {
 
   onModuleInit() {
     this.jobs.every(CLEAN_UP_MS, () =>
-      this.db.rows('DELETE FROM push_messages WHERE expires_at <= $1', [new Date()]),
+      deleteInBatches(this.db, 'push_messages', 'expires_at <= $1', [new Date()]),
     );
   }
 

@@ -3,6 +3,8 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { DataSource } from 'typeorm';
 import { ApiError } from '../common/api-error';
 import { keyedHash } from '../common/hashing';
+import { Database } from '../database/database.service';
+import { deleteInBatches } from '../database/delete-in-batches';
 import { Jobs } from '../jobs/jobs.service';
 import { Settings } from '../settings/settings';
 
@@ -26,13 +28,14 @@ function waitMessage(ms: number): string {
 export class RateLimits implements OnModuleInit {
   constructor(
     private readonly dataSource: DataSource,
+    private readonly db: Database,
     private readonly settings: Settings,
     private readonly jobs: Jobs,
   ) {}
 
   onModuleInit() {
     this.jobs.every(CLEAN_UP_MS, () =>
-      this.dataSource.query('DELETE FROM rate_limits WHERE expire < $1', [Date.now()]),
+      deleteInBatches(this.db, 'rate_limits', 'expire < $1', [Date.now()]),
     );
   }
 
