@@ -1,5 +1,4 @@
-import Screen from '../../components/Screen';
-import Spinner from '../../components/Spinner';
+import LoadingScreen from '../../components/LoadingScreen';
 import { useHasPainted } from '../../components/useValueAfterPaint';
 import { useCheckedBasket } from '../../hooks/useCheckedBasket';
 import BasketContent from './BasketContent';
@@ -8,11 +7,6 @@ import BasketContent from './BasketContent';
 export default function BasketScreen() {
   const { basket, offer, query } = useCheckedBasket();
   const hasPainted = useHasPainted();
-  if (!hasPainted)
-    return (
-      <Screen title="Basket">
-        <Spinner />
-      </Screen>
-    );
+  if (!hasPainted) return <LoadingScreen title="Basket" />;
   return <BasketContent basket={basket} offer={offer} query={query} />;
 }

@@ -2,10 +2,10 @@ import { usePreventRemove } from '@react-navigation/native';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useEffect } from 'react';
 import Banner from '../../components/Banner';
+import LoadingScreen from '../../components/LoadingScreen';
 import Notice from '../../components/Notice';
 import ChangeList from '../../components/orders/ChangeList';
 import Screen from '../../components/Screen';
-import Spinner from '../../components/Spinner';
 import { useHasPainted } from '../../components/useValueAfterPaint';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
@@ -36,12 +36,7 @@ export default function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>) 
     else navigation.popTo('Tabs', { screen: 'Discover' });
   }
 
-  if (profile.isLoading || !hasPainted)
-    return (
-      <Screen title="Checkout">
-        <Spinner />
-      </Screen>
-    );
+  if (profile.isLoading || !hasPainted) return <LoadingScreen title="Checkout" />;
   if (basket?.lines.length)
     return <CheckoutForm key={basket.session.id} basket={basket} profile={profile.currentData} />;
   return (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { MenuItem } from '@trundle/shared/api/menu';
+import LoadingScreen from '../../components/LoadingScreen';
 import Pending from '../../components/Pending';
 import Screen from '../../components/Screen';
 import { useHasPainted } from '../../components/useValueAfterPaint';
@@ -17,6 +18,7 @@ export default function VendorScreen({ route: { params } }: ScreenProps<'Vendor'
   const [openItem, setOpenItem] = useState<MenuItem>();
 
   if (!offer || !menu || !hasPainted) {
+    if (!query.error) return <LoadingScreen title="Menu" />;
     return (
       <Screen title="Menu">
         <Pending what="this menu" query={query} />
