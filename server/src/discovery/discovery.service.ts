@@ -18,6 +18,7 @@ import { sessionJson } from '../sessions/session.sql';
 import { vendorSummaryJson } from '../vendors/vendor.sql';
 import { rankVendors, type Match, type Search } from './rank-vendors';
 import { parseSearchCursor, toCursorParts } from './search-cursor';
+import { SpatialMap } from './spatial-map';
 import { VendorIndexService } from './vendor-index.service';
 
 const SELECT_LISTINGS = {
@@ -82,10 +83,10 @@ export class DiscoveryService {
     if (query.favourites && !userId) throw unauthorised();
     const index = await this.indexes.getCurrentIndex();
     if (!index.coversTime(search.now)) throw createCursorError();
-    if (!query.favourites) return rankVendors(index.vendorsById, search);
+    if (!query.favourites) return rankVendors(index.vendors, search);
 
     const favourites = await this.db.rows<{ id: string }>(SELECT_FAVOURITE_IDS, [userId]);
-    const vendors = favourites.flatMap(({ id }) => index.vendorsById.get(id) ?? []);
-    return rankVendors(new Map(vendors.map(vendor => [vendor.id, vendor])), search);
+    const vendors = favourites.flatMap(({ id }) => index.vendors.get(id) ?? []);
+    return rankVendors(new SpatialMap(vendors), search);
   }
 }

@@ -7,6 +7,7 @@ import { expect, test } from 'vitest';
 import { getPointBounds } from './bounds';
 import { PackedSessions } from './packed-sessions';
 import { rankVendors } from './rank-vendors';
+import { SpatialMap } from './spatial-map';
 
 const NOW = Date.parse('2027-03-26T12:10:00Z');
 
@@ -38,11 +39,12 @@ const VENDORS = fc.uniqueArray(VENDOR, { minLength: 100, selector: vendor => ven
 const QUERY = fc.record({ ...POINT, radiusKm: fc.constantFrom(0.3, 1, 15) });
 
 const buildIndex = vendors =>
-  new Map(
-    vendors.map(({ id, isIndependent, sessions }) => [
-      id,
-      { id, isIndependent, sessions: new PackedSessions(sessions), ...getPointBounds(sessions) },
-    ]),
+  new SpatialMap(
+    vendors.map(vendor => ({
+      ...vendor,
+      ...getPointBounds(vendor.sessions),
+      sessions: new PackedSessions(vendor.sessions),
+    })),
   );
 
 function rankWithoutCutoff(vendors, query) {

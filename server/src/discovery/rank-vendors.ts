@@ -4,7 +4,7 @@ import { distanceKm, SHOWN_STEP_KM, type Point } from '@trundle/shared/distance'
 import { LIMITS } from '@trundle/shared/limits';
 import { isOpenMs } from '@trundle/shared/trading';
 import quickselect from 'quickselect';
-import { createDistanceBound } from './bounds';
+import type { SpatialMap } from './spatial-map';
 import type { IndexedVendor } from './vendor-index';
 
 export type SortKey = Parameters<typeof compareListings>[0];
@@ -23,22 +23,38 @@ export interface Search {
   after?: SortKey;
 }
 
-type VendorsById = ReadonlyMap<string, IndexedVendor>;
+/** Matches are truncated to `limit` on reaching this multiple of it. */
+const TRUNCATION_FACTOR = 4;
+
+const toMatch = (vendor: IndexedVendor, sessionIndex: number, centre: Point, now: number) => ({
+  id: vendor.id,
+  openNow: isOpenMs(vendor.sessions.at(sessionIndex), now),
+  distanceKm: distanceKm(centre, vendor.sessions.readPoint(sessionIndex)),
+  isIndependent: vendor.isIndependent,
+  sessionIndex,
+  vendor,
+});
+
+function findIndexInRadius(
+  { sessions }: IndexedVendor,
+  centre: Point,
+  radiusKm: number,
+  now: number,
+) {
+  const isInRadius = (index: number) => distanceKm(centre, sessions.readPoint(index)) <= radiusKm;
+  return findFeaturedIndex(sessions, now, isInRadius);
+}
 
 /** Undefined if `vendor` has no listed session within `radiusKm` of `centre`. */
 function matchVendor(vendor: IndexedVendor, centre: Point, radiusKm: number, now: number) {
-  const { sessions } = vendor;
-  const getDistanceKm = (index: number) => distanceKm(centre, sessions.readPoint(index));
-  const sessionIndex = findFeaturedIndex(sessions, now, index => getDistanceKm(index) <= radiusKm);
-  if (sessionIndex < 0) return undefined;
-  return {
-    id: vendor.id,
-    openNow: isOpenMs(sessions.at(sessionIndex), now),
-    distanceKm: getDistanceKm(sessionIndex),
-    isIndependent: vendor.isIndependent,
-    sessionIndex,
-    vendor,
-  };
+  // The overall featured session is usually inside the radius, and then one distance is enough.
+  const overallIndex = findFeaturedIndex(vendor.sessions, now);
+  if (overallIndex < 0) return undefined;
+  const match = toMatch(vendor, overallIndex, centre, now);
+  if (match.distanceKm <= radiusKm) return match;
+
+  const indexInRadius = findIndexInRadius(vendor, centre, radiusKm, now);
+  return indexInRadius < 0 ? undefined : toMatch(vendor, indexInRadius, centre, now);
 }
 
 function hasOpenSession({ sessions }: IndexedVendor, now: number): boolean {
@@ -54,11 +70,11 @@ function truncateMatches(matches: Match[], limit: number): Match {
 }
 
 /** The first `search.limit` matching vendors, in the shared listing order. */
-export function rankVendors(vendors: VendorsById, { query, now, limit, after }: Search): Match[] {
+export function rankVendors(vendors: SpatialMap<IndexedVendor>, search: Search): Match[] {
+  const { query, now, limit, after } = search;
   const { lat, lng, radiusKm = LIMITS.searchRadiusKm } = query;
   const centre = { lat, lng };
   const passesFilter = createVendorFilter<IndexedVendor>(query, vendor => vendor.searchKey);
-  const getMinDistanceKm = createDistanceBound(centre, radiusKm);
   const matches: Match[] = [];
   // How far away an open vendor, and a closed one, can be and still rank within `limit`.
   let openCutoffKm = radiusKm;
@@ -66,14 +82,13 @@ export function rankVendors(vendors: VendorsById, { query, now, limit, after }: 
 
   function addMatch(match: Match) {
     matches.push(match);
-    if (matches.length < 2 * limit) return;
+    if (matches.length < TRUNCATION_FACTOR * limit) return;
     const lastMatch = truncateMatches(matches, limit);
     closedCutoffKm = lastMatch.distanceKm + SHOWN_STEP_KM;
     if (lastMatch.openNow) openCutoffKm = closedCutoffKm;
   }
 
-  vendors.forEach(vendor => {
-    const minDistanceKm = getMinDistanceKm(vendor);
+  vendors.forEachNear(centre, radiusKm, (vendor, minDistanceKm) => {
     if (minDistanceKm > openCutoffKm || !passesFilter(vendor)) return;
     if (minDistanceKm > closedCutoffKm && !hasOpenSession(vendor, now)) return;
     const match = matchVendor(vendor, centre, radiusKm, now);

@@ -4,6 +4,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { Sql } from '../database/database.service';
 import { getPointBounds, type Bounds } from './bounds';
 import { PackedSessions, type SessionRecord } from './packed-sessions';
+import { SpatialMap } from './spatial-map';
 import { SELECT_ALL_IDS, SELECT_CHANGED_IDS, SELECT_VENDORS } from './vendor-index.sql';
 
 type SearchFields = Pick<Vendor, 'id' | 'name' | 'cuisines' | 'deliveryEnabled' | 'isIndependent'>;
@@ -45,8 +46,8 @@ function toIndexedVendor(row: VendorRow): IndexedVendor {
 
 /** An in-memory copy of the fields that a search filters and sorts by, for times near `createdAt`. */
 export class VendorIndex {
-  readonly vendorsById = new Map<string, IndexedVendor>();
-  /** The PostgreSQL snapshot as of which `vendorsById` is current. */
+  readonly vendors = new SpatialMap<IndexedVendor>();
+  /** The PostgreSQL snapshot as of which `vendors` is current. */
   private snapshot?: string;
   private runningSync?: Promise<void>;
   private queuedSync?: Promise<void>;
@@ -88,10 +89,9 @@ export class VendorIndex {
       new Date(this.createdAt - LOOK_BACK_MS),
       new Date(listingHorizon(this.createdAt + LOOK_AHEAD_MS)),
     ]);
-    // A deleted vendor has no row, so every id is removed before the listed ones are added back.
-    for (const vendorId of vendorIds) this.vendorsById.delete(vendorId);
-    for (const row of rows) {
-      if (row.sessions.length > 0) this.vendorsById.set(row.id, toIndexedVendor(row));
-    }
+    const listedRows = rows.filter(row => row.sessions.length > 0);
+    const listedIds = new Set(listedRows.map(row => row.id));
+    for (const row of listedRows) this.vendors.set(toIndexedVendor(row));
+    for (const vendorId of vendorIds) if (!listedIds.has(vendorId)) this.vendors.delete(vendorId);
   }
 }
