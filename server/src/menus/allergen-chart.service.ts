@@ -1,18 +1,18 @@
 import { Injectable } from '@nestjs/common';
 import { buildChartCells, buildChartSections, type ChartRow } from '@trundle/shared/allergenChart';
 import { ALLERGEN_LABELS } from '@trundle/shared/allergens';
-import { ADDS_NONE_OF_THE_14, LEVEL_LABELS, NONE_OF_THE_14 } from '@trundle/shared/allergenWords';
+import { ADDS_NONE_OF_THE_14, NONE_OF_THE_14 } from '@trundle/shared/allergenWords';
 import { formatPhone } from '@trundle/shared/fields/contact';
 import { formatLondon } from '@trundle/shared/londonTime';
 import { customerMenu } from '@trundle/shared/menuRules';
 import { VendorsService } from '../vendors/vendors.service';
-import { renderAllergenChart } from './allergen-chart.template';
+import { renderAllergenChart, renderCells } from './allergen-chart.template';
 import { MenusService } from './menus.service';
 
 const formatLongDate = (instant: string) => formatLondon(instant, 'd MMMM yyyy');
 
 const buildTableRow = (row: ChartRow) => ({
-  cells: buildChartCells(row.allergens),
+  cells: renderCells(buildChartCells(row.allergens)),
   noneLabel: row.isOption ? ADDS_NONE_OF_THE_14 : NONE_OF_THE_14,
   ...row,
 });
@@ -37,7 +37,6 @@ export class AllergenChartService {
         rows: rows.map(buildTableRow),
       })),
       columns: ALLERGEN_LABELS,
-      levels: LEVEL_LABELS,
     });
   }
 }

@@ -1,4 +1,6 @@
 import { MESSAGES } from '@trundle/shared/messages';
+import type { buildChartCells } from '@trundle/shared/allergenChart';
+import { LEVEL_LABELS } from '@trundle/shared/allergenWords';
 import Handlebars from 'handlebars';
 
 // Words and shapes carry every meaning, since the page is often printed in black and white.
@@ -23,6 +25,18 @@ const STYLE = `
   .mayContain b::before { content: '○'; display: block }
   @media screen { body { padding: 16px } }
 `;
+
+const renderMarks = Handlebars.compile(
+  '{{#each marks}}<span class="{{level}}"><b>{{lookup @root.levels level}}</b> {{kinds}}</span>{{/each}}',
+);
+
+/** Most of a chart's thousands of cells are empty, and those skip the template engine. */
+export function renderCells(cells: ReturnType<typeof buildChartCells>) {
+  const cellsHtml = cells.map(({ marks }) =>
+    marks.length > 0 ? `<td>${renderMarks({ marks, levels: LEVEL_LABELS })}</td>` : '<td></td>',
+  );
+  return new Handlebars.SafeString(cellsHtml.join(''));
+}
 
 export const renderAllergenChart = Handlebars.compile(`<!doctype html>
 <html lang="en-GB">
@@ -53,7 +67,7 @@ export const renderAllergenChart = Handlebars.compile(`<!doctype html>
       {{#each rows}}
       <tr{{#if isOption}} class="option"{{/if}}>
         <th scope="row">{{#if isOption}}+ {{/if}}{{name}}{{#if isOption}}<small>Option on {{itemName}}</small>{{/if}}{{#if allergens.none}}<small>{{noneLabel}}</small>{{/if}}</th>
-        {{#each cells}}<td>{{#each marks}}<span class="{{level}}"><b>{{lookup @root.levels level}}</b> {{kinds}}</span>{{/each}}</td>{{/each}}
+        {{cells}}
       </tr>
       {{/each}}
     </tbody>
