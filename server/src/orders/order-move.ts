@@ -61,8 +61,8 @@ export function patchFor(order: OrderRecord, { to, by, ...given }: Move): OrderP
   const moneyMoves = moneyGoal(to) !== moneyGoal(order.status);
   const awaitsDismissal = !!given.cancelCause && needsDismissal(order, given.cancelCause, now);
   return {
-    status: to,
     ...given,
+    status: to,
     timeline: [...order.timeline, { status: to, at: now }],
     onBoard: isLive(to) || awaitsDismissal,
     expiresAt: null,

@@ -59,7 +59,7 @@ export async function saveOrder(
   order: OrderRecord,
   patch: OrderPatch,
 ): Promise<OrderRecord> {
-  const changed = { updatedAt: new Date().toISOString(), ...patch };
+  const changed = { ...patch, updatedAt: new Date().toISOString() };
   await updateOrder(tx, order.id, changed);
   return Object.assign({}, order, changed);
 }
